@@ -1,0 +1,64 @@
+import type { Person } from '@lvm/core';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { RADIUS, type ColorName } from '../../constants/theme';
+import { useColors } from '../../hooks/useColors';
+import { serverUrl } from '../../services/server';
+import { AppText } from './AppText';
+
+interface AvatarProps {
+  person: Pick<Person, 'displayName' | 'posterUrl'>;
+  size?: number;
+  ring?: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The poster of a member's clip, over their initial while it is missing. */
+export function Avatar({
+  person,
+  size = 40,
+  ring,
+  style,
+}: AvatarProps): ReactElement {
+  const colors = useColors();
+  const [initial = ''] = person.displayName;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        { width: size, height: size, backgroundColor: colors.accentFill },
+        ring && { borderWidth: 2, borderColor: colors[ring] },
+        style,
+      ]}
+    >
+      <AppText
+        variant='heading'
+        color='onFill'
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
+      >
+        {initial.toUpperCase()}
+      </AppText>
+      {person.posterUrl && (
+        // Kept off the disk, so that nothing of other members outlives a sign-out.
+        <Image
+          source={serverUrl(person.posterUrl)}
+          accessibilityLabel=''
+          cachePolicy='memory'
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    overflow: 'hidden',
+  },
+});

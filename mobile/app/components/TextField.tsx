@@ -1,0 +1,78 @@
+import type { ReactElement, Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { FONT, RADIUS, SPACE } from '../../constants/theme';
+import { useColors } from '../../hooks/useColors';
+import { AppText } from './AppText';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  containerStyle,
+  style,
+  ...props
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.field, containerStyle]}>
+      <AppText variant='label' color='quiet' aria-hidden>
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.quiet}
+        keyboardAppearance={colors.scheme}
+        maxFontSizeMultiplier={2}
+        {...props}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          {
+            color: props.readOnly ? colors.quiet : colors.text,
+            backgroundColor: colors.surface,
+            borderColor: error ? colors.redText : colors.line,
+          },
+          style,
+        ]}
+      />
+      {!!error && (
+        <AppText variant='detail' color='redText' role='alert'>
+          {error}
+        </AppText>
+      )}
+      {!error && !!hint && (
+        <AppText variant='detail' color='quiet'>
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    minHeight: 48,
+    padding: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    fontFamily: FONT.regular,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+});

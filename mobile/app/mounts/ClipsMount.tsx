@@ -1,0 +1,3 @@
+export function ClipsMount(): null {
+  return null;
+}

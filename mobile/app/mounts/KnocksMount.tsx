@@ -1,0 +1,3 @@
+export function KnocksMount(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LiveMount(): null {
+  return null;
+}

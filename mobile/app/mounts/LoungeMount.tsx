@@ -1,0 +1,3 @@
+export function LoungeMount(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SparksMount(): null {
+  return null;
+}

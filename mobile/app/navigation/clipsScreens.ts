@@ -1,0 +1,16 @@
+import { BlankScreen } from '../screens/BlankScreen';
+import type { FeatureScreens } from './types';
+
+export interface ClipsParams {
+  /** `first` is set during profile setup, where the clip may be skipped. */
+  Recorder: { first?: boolean } | undefined;
+}
+
+export const clipsScreens: FeatureScreens<ClipsParams> = {
+  Recorder: {
+    component: BlankScreen,
+    link: 'record',
+    dark: true,
+    needsTerms: true,
+  },
+};

@@ -1,0 +1,16 @@
+import { BlankScreen } from '../screens/BlankScreen';
+import type { FeatureScreens } from './types';
+
+export interface LiveParams {
+  /** `live`: whether the member's own tap allows camera and microphone. */
+  Room: { roomId: string; live: boolean };
+}
+
+export const liveScreens: FeatureScreens<LiveParams> = {
+  // A link or a reload is no tap, so it never turns the camera on.
+  Room: {
+    component: BlankScreen,
+    link: { path: 'rooms/:roomId', parse: { live: () => false } },
+    dark: true,
+  },
+};

@@ -1,0 +1,91 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState, Platform } from 'react-native';
+import type { AppStore } from '../store';
+import {
+  callFailed,
+  selectOnline,
+  socketConnected,
+  socketDropped,
+} from '../store/connection';
+import { serverEventAction } from '../store/events';
+import { refreshMe } from '../store/sessionActions';
+import { backoffMs } from '../utils/backoff';
+import { accountApi } from './api/account';
+import { api, TAGS } from './api/base';
+import { PAIRING_HEADERS, serverUrl } from './server';
+import { socket } from './socket';
+import type { Transport } from './socket/transport';
+
+/** Ties the store to the socket, the network and the app's state, until the returned function is called. */
+export function connect(store: AppStore, transport: Transport): () => void {
+  const { dispatch } = store;
+  let online = true;
+  let probes = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  // Only the server's own answer, or its silence, decides whether we are online.
+  const probe = (): void =>
+    void dispatch(
+      accountApi.endpoints.service.initiate(undefined, {
+        forceRefetch: true,
+        subscribe: false,
+      })
+    );
+
+  const keepProbing = (): void => {
+    timer = setTimeout(() => {
+      probe();
+      keepProbing();
+    }, backoffMs(++probes));
+  };
+
+  const refetchAll = (): void =>
+    void dispatch(api.util.invalidateTags([...TAGS]));
+
+  socket.attach(transport, {
+    connected() {
+      dispatch(socketConnected());
+      refetchAll();
+    },
+    dropped(refusal) {
+      dispatch(socketDropped());
+      if (refusal) dispatch(callFailed(refusal));
+      else if (online) probe();
+    },
+    event: (name, payload) => dispatch(serverEventAction(name, payload)),
+  });
+
+  const stopWatching = store.subscribe(() => {
+    if (online === selectOnline(store.getState())) return;
+    online = !online;
+    clearTimeout(timer);
+    probes = 0;
+    if (!online) return keepProbing();
+    socket.reconnectNow();
+    refetchAll();
+  });
+
+  NetInfo.configure({
+    reachabilityUrl: serverUrl('/health'),
+    reachabilityHeaders: PAIRING_HEADERS,
+    reachabilityTest: async response => response.ok,
+  });
+  const stopHints = NetInfo.addEventListener(probe);
+
+  const appState = AppState.addEventListener('change', state => {
+    // A hidden tab has no push to fall back on, so it stays connected.
+    if (Platform.OS !== 'web') socket.setInBackground(state === 'background');
+    if (state !== 'active') return;
+    probe();
+    dispatch(refreshMe());
+  });
+
+  probe();
+
+  return () => {
+    clearTimeout(timer);
+    stopWatching();
+    stopHints();
+    appState.remove();
+  };
+}

@@ -1,0 +1,82 @@
+import { MINUTE_MS } from '@lvm/core';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { api } from '../services/api/base';
+import { accountReducer } from './accountReducer';
+import { serverEvent, signedOut } from './events';
+import { listen, listenFor } from './listen';
+import { deliveredOf, itemsOf, queuedOf, selectOutbox } from './outbox';
+import type { RootState } from '.';
+
+/** Long enough for answers already on their way; after that the server leaves the person out. */
+const REMEMBER_MS = MINUTE_MS;
+
+const slice = createSlice({
+  name: 'hidden',
+  initialState: { ids: [] as string[] },
+  reducers: {
+    /** Drop everything that is kept of this person. */
+    personHidden(state, { payload: id }: PayloadAction<string>) {
+      if (!state.ids.includes(id)) state.ids.push(id);
+    },
+    personUnhidden(state, { payload: id }: PayloadAction<string>) {
+      state.ids = state.ids.filter(other => other !== id);
+    },
+  },
+});
+
+export const { personHidden, personUnhidden } = slice.actions;
+export const hiddenReducer = accountReducer(slice, { persist: [] });
+
+/** People to leave out of whatever the server sent, until it has caught up. */
+export const selectHiddenIds: (state: RootState) => string[] = createSelector(
+  [(state: RootState) => state.hidden.ids, selectOutbox],
+  (ids, items) => [
+    ...ids,
+    ...itemsOf(items, 'report').map(item => item.body.targetUserId),
+  ],
+  {
+    memoizeOptions: {
+      resultEqualityCheck: (a: string[], b: string[]) => a.join() === b.join(),
+    },
+  }
+);
+
+listenFor(serverEvent('person:hidden'), (payload, { dispatch }) =>
+  dispatch(personHidden(payload.id))
+);
+
+listenFor(queuedOf('report'), (payload, { dispatch }) =>
+  dispatch(personHidden(payload.body.targetUserId))
+);
+
+listenFor(deliveredOf('report'), (payload, { dispatch }) =>
+  dispatch(personHidden(payload.body.targetUserId))
+);
+
+listen({
+  actionCreator: personHidden,
+  effect: async ({ payload: id }, { dispatch, condition }) => {
+    dispatch(
+      api.util.invalidateTags([
+        'Me',
+        'Sparks',
+        'Knocks',
+        'Teams',
+        'Party',
+        'Rings',
+        'Blocks',
+      ])
+    );
+    const superseded = await condition(
+      action =>
+        signedOut.match(action) ||
+        (personHidden.match(action) && action.payload === id),
+      REMEMBER_MS
+    );
+    if (!superseded) dispatch(personUnhidden(id));
+  },
+});
