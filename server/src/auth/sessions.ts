@@ -1,0 +1,40 @@
+import { randomBytes } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { digest } from '../platform/digest';
+import type { Identify } from '../platform/feature';
+import type { Scope, Tx } from '../platform/platform';
+import { memberChannel, sessionChannel } from '../platform/realtime';
+import { unauthenticated } from '../platform/standing';
+import { sessions, users } from '../schema';
+
+export async function openSession(
+  scope: Scope,
+  userId: string
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await scope.db
+    .insert(sessions)
+    .values({ userId, tokenHash: digest(token), createdAt: scope.now });
+  return token;
+}
+
+export const identify: Identify = async (scope, token) => {
+  if (typeof token !== 'string') throw unauthenticated();
+  const [caller] = await scope.db
+    .select({ member: users, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, digest(token)));
+  if (!caller || caller.member.status === 'deleted') throw unauthenticated();
+  return caller;
+};
+
+export async function revokeSession(scope: Scope, id: string): Promise<void> {
+  await scope.db.delete(sessions).where(eq(sessions.id, id));
+  scope.platform.realtime.disconnect(sessionChannel(id));
+}
+
+export async function revokeAllSessions(tx: Tx, userId: string): Promise<void> {
+  await tx.db.delete(sessions).where(eq(sessions.userId, userId));
+  tx.afterCommit(() => tx.platform.realtime.disconnect(memberChannel(userId)));
+}

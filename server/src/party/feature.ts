@@ -1,0 +1,5 @@
+import type { Feature } from '../platform/feature';
+
+export function partyFeature(): Feature {
+  return { register: () => undefined };
+}

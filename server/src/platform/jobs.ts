@@ -1,0 +1,100 @@
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Connection } from './database';
+import type { Realtime } from './realtime';
+
+/** Durable work that is due now. Work for later is a column and a sweep. */
+export interface Job<Data extends object> {
+  name: string;
+  /** How many run at once on a node. */
+  workers: number;
+  retries: number;
+  /** After this long a run counts as dead and is retried. */
+  timeoutSec: number;
+  /** Only carries the type of the job's data. */
+  data?: Data;
+}
+
+export type JobHandler<Data> = (data: Data, lastTry: boolean) => Promise<void>;
+
+const MAINTENANCE_SEC = 15;
+const STOP_TIMEOUT_MS = 10_000;
+
+export class Jobs {
+  readonly #boss: PgBoss;
+  readonly #workerIds = new Map<string, string[]>();
+
+  constructor(
+    db: Connection,
+    private readonly realtime: Realtime,
+    private readonly log: Logger,
+    private readonly runsJobs: boolean
+  ) {
+    this.#boss = new PgBoss({
+      db: { executeSql: db.executeSql },
+      schedule: false,
+      maintenanceIntervalSeconds: MAINTENANCE_SEC,
+    });
+    this.#boss.on('error', err => log.warn({ err }, 'The job queue failed'));
+    realtime.onAnnounced('job:ready', ({ name }) => this.#wake(name));
+  }
+
+  async start(): Promise<void> {
+    await this.#boss.start();
+  }
+
+  stop(): Promise<void> {
+    return this.#boss.stop({ timeout: STOP_TIMEOUT_MS });
+  }
+
+  /** Declares the job and, on a node that runs jobs, starts its workers. */
+  async handle<Data extends object>(
+    job: Job<Data>,
+    handler: JobHandler<Data>
+  ): Promise<void> {
+    await this.#boss.createQueue(job.name);
+    if (!this.runsJobs) return;
+    const run = async (
+      batch: PgBoss.JobWithMetadata<Data>[]
+    ): Promise<void> => {
+      try {
+        for (const { data, retryCount } of batch) {
+          await handler(data, retryCount >= job.retries);
+        }
+      } catch (err) {
+        this.log.warn({ err, job: job.name }, 'A job failed');
+        throw new Error('See the log');
+      } finally {
+        // Else a worker rests for the polling interval, even with a backlog.
+        this.#wake(job.name);
+      }
+    };
+    const ids = Array.from({ length: job.workers }, () =>
+      this.#boss.work<Data>(job.name, { includeMetadata: true }, run)
+    );
+    this.#workerIds.set(job.name, await Promise.all(ids));
+  }
+
+  /** Stores the job through `connection`, so that it commits with the rest. */
+  async store<Data extends object>(
+    connection: Connection,
+    job: Job<Data>,
+    data: Data
+  ): Promise<void> {
+    await this.#boss.send(job.name, data, {
+      db: connection,
+      retryLimit: job.retries,
+      retryDelay: 1,
+      retryBackoff: true,
+      expireInSeconds: job.timeoutSec,
+    });
+  }
+
+  announce({ name }: { name: string }): void {
+    this.realtime.announce('job:ready', { name });
+  }
+
+  #wake(name: string): void {
+    this.#workerIds.get(name)?.forEach(id => this.#boss.notifyWorker(id));
+  }
+}

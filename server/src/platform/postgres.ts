@@ -1,0 +1,68 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Connection, Database } from './database';
+import { packagePath } from './paths';
+
+const POOL_SIZE = 20;
+const CONNECT_TIMEOUT_MS = 10_000;
+
+function connection(client: pg.Pool | pg.PoolClient): Connection {
+  return {
+    db: drizzle(client, { casing: 'snake_case' }),
+    executeSql: (text, values) => client.query(text, values),
+  };
+}
+
+/** Nodes that start together take turns; the lock goes with the connection. */
+async function migrateInTurn(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle(client), {
+      migrationsFolder: packagePath('server/migrations'),
+    });
+  } finally {
+    client.release(true);
+  }
+}
+
+export async function openPostgres(
+  url: string,
+  log: Logger
+): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  const connections = new WeakMap<pg.PoolClient, Connection>();
+  pool.on('error', err => log.warn({ err }, 'A database connection dropped'));
+  // Without a listener, a connection that drops while lent out ends the process.
+  pool.on('connect', client => client.on('error', () => undefined));
+  await migrateInTurn(pool);
+
+  return {
+    ...connection(pool),
+    async transaction(work) {
+      const client = await pool.connect();
+      const lent = connections.get(client) ?? connection(client);
+      connections.set(client, lent);
+      try {
+        await client.query('begin');
+        const result = await work(lent);
+        await client.query('commit');
+        client.release();
+        return result;
+      } catch (error) {
+        await client.query('rollback').then(
+          () => client.release(),
+          () => client.release(true)
+        );
+        throw error;
+      }
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,85 @@
+import { EventEmitter } from 'node:events';
+import type { ServerEventName, ServerEvents } from '@lvm/core';
+import { createAdapter } from '@socket.io/redis-streams-adapter';
+import type { Redis } from 'ioredis';
+import { Server } from 'socket.io';
+
+const MAX_EVENT_BYTES = 128 * 1024;
+// A dropped member should show as "Reconnecting" within seconds.
+const PING_INTERVAL_MS = 10_000;
+const PING_TIMEOUT_MS = 8000;
+
+/** What one node tells every node, itself included. */
+export interface Announcements {
+  'job:ready': { name: string };
+  /** A room's seats, devices or blocks changed. */
+  'room:changed': { roomId: string };
+}
+
+export const memberChannel = (id: string): string => `member:${id}`;
+export const sessionChannel = (id: string): string => `session:${id}`;
+
+/** Events to members' devices and between nodes. */
+export class Realtime {
+  readonly io: Server;
+  readonly #clustered: boolean;
+  readonly #here = new EventEmitter();
+
+  constructor(redis?: Redis) {
+    this.#clustered = redis !== undefined;
+    this.io = new Server({
+      serveClient: false,
+      maxHttpBufferSize: MAX_EVENT_BYTES,
+      pingInterval: PING_INTERVAL_MS,
+      pingTimeout: PING_TIMEOUT_MS,
+      ...(redis && { adapter: createAdapter(redis) }),
+    });
+    this.io.on('announce', (topic: string, payload: unknown) =>
+      this.#here.emit(topic, payload)
+    );
+  }
+
+  /** To every device of one member. */
+  emit<Name extends ServerEventName>(
+    memberId: string,
+    name: Name,
+    payload: ServerEvents[Name]
+  ): void {
+    this.emitTo(memberChannel(memberId), name, payload);
+  }
+
+  /** To one socket, by its id, or to a channel. */
+  emitTo<Name extends ServerEventName>(
+    target: string,
+    name: Name,
+    payload: ServerEvents[Name]
+  ): void {
+    this.io.to(target).emit<string>(name, payload);
+  }
+
+  async isOnline(memberId: string): Promise<boolean> {
+    const channel = memberChannel(memberId);
+    if (this.io.sockets.adapter.rooms.has(channel)) return true;
+    return (await this.io.in(channel).fetchSockets()).length > 0;
+  }
+
+  /** Closes the sockets of a `memberChannel` or a `sessionChannel`. */
+  disconnect(channel: string): void {
+    this.io.in(channel).disconnectSockets(true);
+  }
+
+  announce<Topic extends keyof Announcements>(
+    topic: Topic,
+    payload: Announcements[Topic]
+  ): void {
+    this.#here.emit(topic, payload);
+    if (this.#clustered) this.io.serverSideEmit('announce', topic, payload);
+  }
+
+  onAnnounced<Topic extends keyof Announcements>(
+    topic: Topic,
+    listener: (payload: Announcements[Topic]) => void
+  ): void {
+    this.#here.on(topic, listener);
+  }
+}

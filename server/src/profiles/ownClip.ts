@@ -1,0 +1,36 @@
+import type { Clip } from '@lvm/core';
+import { and, desc, eq } from 'drizzle-orm';
+import { clipAddresses } from '../platform/mediaAddress';
+import type { Scope } from '../platform/platform';
+import { clips, type ClipRow, type Member } from '../schema';
+
+/** A clip as its owner sees it. */
+export function toClip(scope: Scope, clip: ClipRow): Clip {
+  return {
+    id: clip.id,
+    kind: clip.kind,
+    status: clip.status,
+    underReview: clip.status === 'pending' && clip.heldAt !== null,
+    durationSec: clip.durationSec,
+    ...clipAddresses(scope, clip.ownerId, clip.id),
+  };
+}
+
+export async function newestLoungeClip(
+  scope: Scope,
+  member: Member
+): Promise<ClipRow | undefined> {
+  const [clip] = await scope.db
+    .select()
+    .from(clips)
+    .where(and(eq(clips.ownerId, member.id), eq(clips.kind, 'lounge')))
+    .orderBy(desc(clips.createdAt))
+    .limit(1);
+  return clip;
+}
+
+/** A Like needs a Lounge clip, live or under review: else no one could Like back. */
+export async function canLike(scope: Scope, member: Member): Promise<boolean> {
+  if (member.liveClipId !== null) return true;
+  return (await newestLoungeClip(scope, member))?.status === 'pending';
+}

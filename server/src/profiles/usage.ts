@@ -1,0 +1,123 @@
+import { remaining, tierOf, type Limits } from '@lvm/core';
+import { dayEnd } from '@lvm/core/days';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { only } from '../platform/database';
+import type { Scope, Tx } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { dailyUsage, knockCounts, type Member } from '../schema';
+
+interface Used {
+  loungeViews: number;
+  likesUsed: number;
+}
+
+function toLimits(member: Member, now: Date, used: Used): Limits {
+  const tier = tierOf(member.plusUntil, now);
+  return {
+    momentSec: tier.momentSec,
+    clipMaxSec: tier.clipMaxSec,
+    viewsLeft:
+      tier.viewsPerDay === null
+        ? null
+        : remaining(tier.viewsPerDay, used.loungeViews),
+    likesPerDay: tier.likesPerDay,
+    likesLeft: remaining(tier.likesPerDay, used.likesUsed),
+    knocksPerSpark: tier.knocksPerSpark,
+    resetsAt: dayEnd(member, now).toISOString(),
+  };
+}
+
+export async function limitsOf(scope: Scope, member: Member): Promise<Limits> {
+  const [used = { loungeViews: 0, likesUsed: 0 }] = await scope.db
+    .select()
+    .from(dailyUsage)
+    .where(
+      and(
+        eq(dailyUsage.userId, member.id),
+        eq(dailyUsage.day, dayEnd(member, scope.now))
+      )
+    );
+  return toLimits(member, scope.now, used);
+}
+
+async function addUse(
+  tx: Tx,
+  userId: string,
+  day: Date,
+  { loungeViews = 0, likesUsed = 0 }: Partial<Used>
+): Promise<Used> {
+  const rows = await tx.db
+    .insert(dailyUsage)
+    .values({ userId, day, loungeViews, likesUsed })
+    .onConflictDoUpdate({
+      target: [dailyUsage.userId, dailyUsage.day],
+      set: {
+        loungeViews: sql`${dailyUsage.loungeViews} + ${loungeViews}`,
+        likesUsed: sql`${dailyUsage.likesUsed} + ${likesUsed}`,
+      },
+    })
+    .returning();
+  return only(rows);
+}
+
+/** Charges views to `day`, the day on which their clips were handed out. */
+export async function countViews(
+  tx: Tx,
+  userId: string,
+  day: Date,
+  loungeViews: number
+): Promise<void> {
+  await addUse(tx, userId, day, { loungeViews });
+}
+
+/** Spends one of today's Likes, or refuses, which undoes the transaction. */
+export async function spendLike(tx: Tx, member: Member): Promise<Limits> {
+  const day = dayEnd(member, tx.now);
+  const used = await addUse(tx, member.id, day, { likesUsed: 1 });
+  if (used.likesUsed > tierOf(member.plusUntil, tx.now).likesPerDay) {
+    throw new Refusal('LIKE_LIMIT', "You have used today's Likes.", day);
+  }
+  return toLimits(member, tx.now, used);
+}
+
+/** A look-up of the Knocks that `member` may still send today, by Spark id. */
+export async function knocksLeftIn(
+  scope: Scope,
+  member: Member,
+  sparkIds: string[]
+): Promise<(sparkId: string) => number> {
+  const rows = await scope.db
+    .select()
+    .from(knockCounts)
+    .where(
+      and(
+        eq(knockCounts.userId, member.id),
+        eq(knockCounts.day, dayEnd(member, scope.now)),
+        inArray(knockCounts.sparkId, sparkIds)
+      )
+    );
+  const sent = new Map(rows.map(row => [row.sparkId, row.count]));
+  const { knocksPerSpark } = tierOf(member.plusUntil, scope.now);
+  return sparkId => remaining(knocksPerSpark, sent.get(sparkId) ?? 0);
+}
+
+/** Spends one of today's Knocks in a Spark, or refuses, which undoes the transaction. */
+export async function spendKnock(
+  tx: Tx,
+  member: Member,
+  sparkId: string
+): Promise<void> {
+  const day = dayEnd(member, tx.now);
+  const rows = await tx.db
+    .insert(knockCounts)
+    .values({ userId: member.id, day, sparkId, count: 1 })
+    .onConflictDoUpdate({
+      target: [knockCounts.userId, knockCounts.day, knockCounts.sparkId],
+      set: { count: sql`${knockCounts.count} + 1` },
+    })
+    .returning();
+  if (only(rows).count > tierOf(member.plusUntil, tx.now).knocksPerSpark) {
+    const message = "You have used today's Knock Knocks for this Spark.";
+    throw new Refusal('KNOCK_LIMIT', message, day);
+  }
+}

@@ -1,0 +1,25 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { recordId, time } from './columns';
+import { memberId } from './profiles';
+
+/** Member A invited member B. */
+export const teams = pgTable(
+  'teams',
+  {
+    id: recordId(),
+    memberAId: memberId(),
+    memberBId: memberId(),
+    status: text({ enum: ['invited', 'active', 'ended'] }).notNull(),
+    createdAt: time().notNull(),
+  },
+  table => [index().on(table.memberAId), index().on(table.memberBId)]
+);
+
+/** Two rows per active Team. The key allows a member only one. */
+export const partnerships = pgTable('partnerships', {
+  userId: memberId().primaryKey(),
+  partnerId: memberId(),
+  teamId: uuid()
+    .notNull()
+    .references(() => teams.id, { onDelete: 'cascade' }),
+});

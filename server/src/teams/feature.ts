@@ -1,0 +1,5 @@
+import type { Feature } from '../platform/feature';
+
+export function teamsFeature(): Feature {
+  return { register: () => undefined };
+}
