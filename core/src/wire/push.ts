@@ -1,4 +1,5 @@
-import type { Routes } from './common';
+import { z } from 'zod';
+import { Empty, type Routes } from './common';
 import type { NotificationChoices } from './profiles';
 
 /** Where opening a notification leads. */
@@ -15,4 +16,12 @@ export interface Notice {
   target: NoticeTarget;
 }
 
-export const pushRoutes = {} as const satisfies Routes;
+export const pushRoutes = {
+  register: {
+    method: 'POST',
+    path: '/v1/push-token',
+    summary: 'Send notifications to this device, if the server has a gateway',
+    body: z.object({ token: z.string().regex(/^[!-~]{1,2000}$/) }),
+    answer: Empty,
+  },
+} as const satisfies Routes;
