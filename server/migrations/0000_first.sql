@@ -44,6 +44,7 @@ CREATE TABLE "likes" (
 	"from_user_id" uuid NOT NULL,
 	"to_user_id" uuid NOT NULL,
 	"from_team_id" uuid,
+	"by_partner" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "likes_fromUserId_toUserId_unique" UNIQUE("from_user_id","to_user_id")
 );
@@ -190,7 +191,8 @@ CREATE TABLE "messages" (
 	"spark_id" uuid NOT NULL,
 	"sender_id" uuid NOT NULL,
 	"body" text NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"removed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "sparks" (
@@ -201,6 +203,9 @@ CREATE TABLE "sparks" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"last_activity_at" timestamp (3) with time zone NOT NULL,
 	"ended_at" timestamp (3) with time zone,
+	"as_team" boolean DEFAULT false NOT NULL,
+	"unread_a" integer DEFAULT 0 NOT NULL,
+	"unread_b" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "sparks_userAId_userBId_unique" UNIQUE("user_a_id","user_b_id"),
 	CONSTRAINT "sparks_ordered_pair" CHECK ("sparks"."user_a_id" < "sparks"."user_b_id")
 );
@@ -256,6 +261,7 @@ CREATE INDEX "clips_owner_id_kind_created_at_index" ON "clips" USING btree ("own
 CREATE INDEX "knocks_to_user_id_status_index" ON "knocks" USING btree ("to_user_id","status");--> statement-breakpoint
 CREATE INDEX "knocks_spark_id_created_at_index" ON "knocks" USING btree ("spark_id","created_at");--> statement-breakpoint
 CREATE INDEX "likes_to_user_id_created_at_index" ON "likes" USING btree ("to_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "likes_from_team_id_created_at_index" ON "likes" USING btree ("from_team_id","created_at") WHERE "likes"."from_team_id" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at") WHERE "subscriptions"."check_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_suspended_until_index" ON "users" USING btree ("suspended_until") WHERE "users"."status" = 'suspended';--> statement-breakpoint
@@ -274,7 +280,12 @@ CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("bloc
 CREATE INDEX "reports_target_user_id_status_index" ON "reports" USING btree ("target_user_id","status");--> statement-breakpoint
 CREATE INDEX "reports_evidence_clip_id_index" ON "reports" USING btree ("evidence_clip_id");--> statement-breakpoint
 CREATE INDEX "messages_spark_id_position_index" ON "messages" USING btree ("spark_id","position");--> statement-breakpoint
-CREATE INDEX "sparks_user_a_id_last_activity_at_index" ON "sparks" USING btree ("user_a_id","last_activity_at");--> statement-breakpoint
-CREATE INDEX "sparks_user_b_id_last_activity_at_index" ON "sparks" USING btree ("user_b_id","last_activity_at");--> statement-breakpoint
-CREATE INDEX "teams_member_a_id_index" ON "teams" USING btree ("member_a_id");--> statement-breakpoint
-CREATE INDEX "teams_member_b_id_index" ON "teams" USING btree ("member_b_id");
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "sparks_user_a_id_last_activity_at_id_index" ON "sparks" USING btree ("user_a_id","last_activity_at","id");--> statement-breakpoint
+CREATE INDEX "sparks_user_b_id_last_activity_at_id_index" ON "sparks" USING btree ("user_b_id","last_activity_at","id");--> statement-breakpoint
+CREATE INDEX "sparks_unread_a" ON "sparks" USING btree ("user_a_id") WHERE "sparks"."unread_a" > 0;--> statement-breakpoint
+CREATE INDEX "sparks_unread_b" ON "sparks" USING btree ("user_b_id") WHERE "sparks"."unread_b" > 0;--> statement-breakpoint
+CREATE INDEX "partnerships_team_id_index" ON "partnerships" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "partnerships_partner_id_index" ON "partnerships" USING btree ("partner_id");--> statement-breakpoint
+CREATE INDEX "teams_member_a_id_status_index" ON "teams" USING btree ("member_a_id","status");--> statement-breakpoint
+CREATE INDEX "teams_member_b_id_status_index" ON "teams" USING btree ("member_b_id","status");

@@ -1,4 +1,5 @@
-import { index, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
 import { recordId, time } from './columns';
 import { memberId } from './profiles';
 
@@ -9,10 +10,15 @@ export const likes = pgTable(
     fromUserId: memberId(),
     toUserId: memberId(),
     fromTeamId: uuid(),
+    /** The partner tapped it. Withdrawn if still unanswered when the Team ends. */
+    byPartner: boolean().notNull().default(false),
     createdAt: time().notNull(),
   },
   table => [
     unique().on(table.fromUserId, table.toUserId),
     index().on(table.toUserId, table.createdAt),
+    index()
+      .on(table.fromTeamId, table.createdAt)
+      .where(sql`${table.fromTeamId} is not null`),
   ]
 );

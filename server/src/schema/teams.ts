@@ -12,14 +12,23 @@ export const teams = pgTable(
     status: text({ enum: ['invited', 'active', 'ended'] }).notNull(),
     createdAt: time().notNull(),
   },
-  table => [index().on(table.memberAId), index().on(table.memberBId)]
+  table => [
+    index().on(table.memberAId, table.status),
+    index().on(table.memberBId, table.status),
+  ]
 );
 
+export type TeamRow = typeof teams.$inferSelect;
+
 /** Two rows per active Team. The key allows a member only one. */
-export const partnerships = pgTable('partnerships', {
-  userId: memberId().primaryKey(),
-  partnerId: memberId(),
-  teamId: uuid()
-    .notNull()
-    .references(() => teams.id, { onDelete: 'cascade' }),
-});
+export const partnerships = pgTable(
+  'partnerships',
+  {
+    userId: memberId().primaryKey(),
+    partnerId: memberId(),
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id, { onDelete: 'cascade' }),
+  },
+  table => [index().on(table.teamId), index().on(table.partnerId)]
+);

@@ -1,0 +1,1 @@
+export { endTeam, endTeamsBetween, endTeamsOf } from './end';
