@@ -1,0 +1,23 @@
+import which from 'which';
+
+const PLACES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+];
+
+/** The browser named by CHROMIUM_PATH or installed here. Undefined leaves it to Playwright. */
+export function findChromium() {
+  const installed = PLACES.map(name => which.sync(name, { nothrow: true }));
+  return process.env.CHROMIUM_PATH || installed.find(Boolean);
+}
+
+/** A fake camera and microphone, WebRTC on loopback, and no calls to the outside. */
+export const CHROMIUM_FLAGS = [
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+  '--allow-loopback-in-peer-connection',
+  '--disable-quic',
+];
