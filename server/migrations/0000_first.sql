@@ -32,10 +32,14 @@ CREATE TABLE "knocks" (
 	"clip_id" uuid NOT NULL,
 	"team_id" uuid,
 	"partner_id" uuid,
+	"to_team_id" uuid,
 	"status" text NOT NULL,
+	"room_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"delivered_at" timestamp (3) with time zone,
 	"expires_at" timestamp (3) with time zone NOT NULL,
+	"met_at" timestamp (3) with time zone,
+	"purge_at" timestamp (3) with time zone,
 	CONSTRAINT "knocks_clipId_unique" UNIQUE("clip_id")
 );
 --> statement-breakpoint
@@ -229,6 +233,7 @@ ALTER TABLE "clips" ADD CONSTRAINT "clips_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "knocks" ADD CONSTRAINT "knocks_spark_id_sparks_id_fk" FOREIGN KEY ("spark_id") REFERENCES "public"."sparks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "knocks" ADD CONSTRAINT "knocks_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "knocks" ADD CONSTRAINT "knocks_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "knocks" ADD CONSTRAINT "knocks_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handouts" ADD CONSTRAINT "handouts_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -258,8 +263,13 @@ ALTER TABLE "teams" ADD CONSTRAINT "teams_member_b_id_users_id_fk" FOREIGN KEY (
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "clips_owner_id_kind_created_at_index" ON "clips" USING btree ("owner_id","kind","created_at");--> statement-breakpoint
-CREATE INDEX "knocks_to_user_id_status_index" ON "knocks" USING btree ("to_user_id","status");--> statement-breakpoint
+CREATE INDEX "knocks_to_user_id_expires_at_index" ON "knocks" USING btree ("to_user_id","expires_at");--> statement-breakpoint
+CREATE INDEX "knocks_from_user_id_expires_at_index" ON "knocks" USING btree ("from_user_id","expires_at");--> statement-breakpoint
 CREATE INDEX "knocks_spark_id_created_at_index" ON "knocks" USING btree ("spark_id","created_at");--> statement-breakpoint
+CREATE INDEX "knocks_team_id_created_at_index" ON "knocks" USING btree ("team_id","created_at") WHERE "knocks"."team_id" is not null;--> statement-breakpoint
+CREATE INDEX "knocks_partner_id_index" ON "knocks" USING btree ("partner_id") WHERE "knocks"."partner_id" is not null;--> statement-breakpoint
+CREATE INDEX "knocks_expires_at_index" ON "knocks" USING btree ("expires_at") WHERE "knocks"."status" = 'sent';--> statement-breakpoint
+CREATE INDEX "knocks_purge_at_index" ON "knocks" USING btree ("purge_at") WHERE "knocks"."purge_at" is not null;--> statement-breakpoint
 CREATE INDEX "likes_to_user_id_created_at_index" ON "likes" USING btree ("to_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "likes_from_team_id_created_at_index" ON "likes" USING btree ("from_team_id","created_at") WHERE "likes"."from_team_id" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint

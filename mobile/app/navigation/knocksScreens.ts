@@ -3,8 +3,9 @@ import type { FeatureScreens } from './types';
 
 export interface KnocksParams {
   KnockRecorder: { sparkId: string };
-  KnockWaiting: { sparkId: string; knockId: string };
-  Knocks: undefined;
+  KnockWaiting: { knockId: string };
+  /** `knockId` starts that Knock playing. */
+  Knocks: { knockId?: string } | undefined;
 }
 
 export const knocksScreens: FeatureScreens<KnocksParams> = {

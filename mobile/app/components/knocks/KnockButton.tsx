@@ -1,0 +1,51 @@
+import { PLUS, type Spark } from '@lvm/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../../constants/theme';
+import { useKnockQuota } from '../../../hooks/useKnockQuota';
+import { t } from '../../../locales';
+import type { AppNavigation } from '../../navigation/types';
+import { Button } from '../Button';
+
+interface KnockButtonProps {
+  spark: Pick<Spark, 'id' | 'knocksLeft'>;
+}
+
+/** Opens the recorder, or says how long to wait and offers Plus. */
+export function KnockButton({ spark }: KnockButtonProps): ReactElement {
+  const navigation = useNavigation<AppNavigation>();
+  const { left, text, offerPlus } = useKnockQuota(spark);
+  return (
+    <View style={styles.row}>
+      <Button
+        compact
+        variant='outlined'
+        icon={left > 0 ? 'video-camera' : 'clock-o'}
+        label={left > 0 ? t('knocks.quota.button', { count: left }) : text}
+        disabled={left === 0}
+        onPress={() =>
+          navigation.navigate('KnockRecorder', { sparkId: spark.id })
+        }
+        style={styles.knock}
+      />
+      {offerPlus && (
+        <Button
+          compact
+          tone='gold'
+          icon='star'
+          label={t('knocks.quota.plus')}
+          accessibilityLabel={t('knocks.quota.plusLabel', {
+            count: PLUS.knocksPerSpark,
+          })}
+          onPress={() => navigation.navigate('Plus')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  knock: { flex: 1 },
+});

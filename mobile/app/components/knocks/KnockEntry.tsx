@@ -1,0 +1,81 @@
+import type { Knock } from '@lvm/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE } from '../../../constants/theme';
+import { useColors } from '../../../hooks/useColors';
+import { KNOCK_TICK_MS } from '../../../hooks/useKnocks';
+import { useMe } from '../../../hooks/useMe';
+import { useServerNow } from '../../../hooks/useServerNow';
+import { t } from '../../../locales';
+import { senderNames, stateOf, timeLeft } from '../../../utils/knocks';
+import type { AppNavigation } from '../../navigation/types';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { JoinKnockButton } from './JoinKnockButton';
+
+function headline(knock: Knock, mine: boolean): string {
+  if (!mine) return t('knocks.entry.received', { name: senderNames(knock) });
+  return knock.partner
+    ? t('knocks.entry.sentAsTeam', { partner: knock.partner.displayName })
+    : t('knocks.entry.sent');
+}
+
+/** A Knock in a Chat's timeline, on its sender's side. */
+export function KnockEntry({ knock }: { knock: Knock }): ReactElement {
+  const navigation = useNavigation<AppNavigation>();
+  const colors = useColors();
+  const now = useServerNow(KNOCK_TICK_MS);
+  const mine = knock.from.id === useMe().id;
+  const state = stateOf(knock, now);
+  const accepted = knock.status === 'accepted';
+  const open = knock.status === 'sent' && state !== 'expired';
+  return (
+    <Card
+      testID='knock-entry'
+      style={[styles.entry, mine ? styles.mine : styles.theirs]}
+    >
+      <View style={styles.row}>
+        <View style={[styles.mark, { backgroundColor: colors.accentWash }]}>
+          <Icon
+            name={accepted ? 'check' : 'video-camera'}
+            size={16}
+            color={accepted ? 'greenText' : open ? 'accentText' : 'quiet'}
+          />
+        </View>
+        <View style={styles.text}>
+          <AppText variant='strong'>{headline(knock, mine)}</AppText>
+          <AppText variant='detail' color='quiet'>
+            {t(`knocks.state.${state}`, { timeLeft: timeLeft(knock, now) })}
+          </AppText>
+        </View>
+      </View>
+      {state === 'joinable' && <JoinKnockButton compact knock={knock} />}
+      {state === 'waiting' && !mine && (
+        <Button
+          compact
+          icon='play'
+          label={t('knocks.entry.watch')}
+          onPress={() => navigation.navigate('Knocks', { knockId: knock.id })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { maxWidth: '82%', padding: SPACE.md },
+  mine: { alignSelf: 'flex-end' },
+  theirs: { alignSelf: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  mark: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+  text: { flexShrink: 1 },
+});
