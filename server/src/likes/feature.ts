@@ -1,5 +1,65 @@
+import type { LikeRequest, LikeResult } from '@lvm/core';
+import { likeRoutes } from '@lvm/core/wire';
+import { and, eq } from 'drizzle-orm';
 import type { Feature } from '../platform/feature';
+import { once } from '../platform/once';
+import type { Scope } from '../platform/platform';
+import { notFound } from '../platform/refusal';
+import { transact } from '../platform/transact';
+import { actingDuo } from '../profiles/duo';
+import { limitsOf } from '../profiles/usage';
+import { handouts } from '../schema';
+import { readSparks } from '../sparks';
+import { involvedIn } from '../teams';
+import { giveLike } from './give';
+
+/** Whom the clip showed when it was last handed out, its author first. */
+async function shownIn(
+  scope: Scope,
+  viewerId: string,
+  clipId: string
+): Promise<string[]> {
+  const [handout] = await scope.db
+    .select()
+    .from(handouts)
+    .where(and(eq(handouts.viewerId, viewerId), eq(handouts.clipId, clipId)));
+  if (!handout) return [];
+  const { authorId, partnerId } = handout;
+  return partnerId ? [authorId, partnerId] : [authorId];
+}
+
+async function like(
+  scope: Scope,
+  callerId: string,
+  { id, clipId, teamId }: LikeRequest
+): Promise<LikeResult> {
+  const [fromIds, toIds] = await Promise.all([
+    involvedIn(scope, callerId, teamId),
+    shownIn(scope, callerId, clipId),
+  ]);
+  const call = { callerId, id, what: ['like', clipId, teamId ?? null] };
+  return transact(scope.platform, [...fromIds, ...toIds], async tx => {
+    const caller = tx.actor(callerId);
+    let first: LikeResult | undefined;
+    const sparkIds = await once(tx, call, async () => {
+      const duo = await actingDuo(tx, callerId, teamId);
+      if (toIds.length === 0) throw notFound();
+      first = await giveLike(tx, duo, toIds);
+      return first.sparks.map(spark => spark.id);
+    });
+    return (
+      first ?? {
+        sparks: await readSparks(tx, caller, sparkIds),
+        limits: await limitsOf(tx, caller),
+      }
+    );
+  });
+}
 
 export function likesFeature(): Feature {
-  return { register: () => undefined };
+  return {
+    register({ route }) {
+      route(likeRoutes.like, call => like(call, call.member.id, call.body));
+    },
+  };
 }

@@ -6,12 +6,20 @@ import { sparks, type SparkRow } from '../schema';
 
 type MemberRef = string | SQLWrapper;
 
+export type SparkSide = typeof sparks.userAId | typeof sparks.userBId;
+
 export interface ActiveSpark extends SparkRow {
   otherId: string;
 }
 
 export function otherIn(spark: SparkRow, memberId: string): string {
   return spark.userAId === memberId ? spark.userBId : spark.userAId;
+}
+
+/** SQL: `otherIn`. */
+export function otherThan(memberId: string): SQL {
+  return sql`case when ${sparks.userAId} = ${memberId}
+    then ${sparks.userBId} else ${sparks.userAId} end`;
 }
 
 /** SQL: the `sparks` row of this pair, whatever its status. */
@@ -27,12 +35,10 @@ export function sparkOf(memberId: string): SQL | undefined {
 
 /** SQL: an active Spark of the member, with someone whom they may see. */
 export function openTo(memberId: string, now: Date): SQL | undefined {
-  const other = sql`case when ${sparks.userAId} = ${memberId}
-    then ${sparks.userBId} else ${sparks.userAId} end`;
   return and(
     sparkOf(memberId),
     eq(sparks.status, 'active'),
-    visibleTo(memberId, other, now)
+    visibleTo(memberId, otherThan(memberId), now)
   );
 }
 

@@ -7,4 +7,6 @@ export {
   type ActiveSpark,
 } from './active';
 export { endSpark, endSparksOf } from './end';
+export { readSparks, toSpark } from './list';
+export { sendMessage } from './messages';
 export { removeMessage } from './remove';

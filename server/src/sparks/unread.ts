@@ -62,10 +62,7 @@ export function receivedAfter(
     )}`;
 }
 
-/**
- * With `upTo`, a message that the reader has not been shown yet stays unread.
- * Both members are locked, so none arrives while the rest are counted.
- */
+/** With `upTo`, a message that the reader has not been shown yet stays unread. */
 export async function markRead(
   tx: Tx,
   readerId: string,
@@ -78,10 +75,13 @@ export async function markRead(
     ? receivedAfter(tx, readerId, await messageIn(tx, sparkId, upTo))
     : 0;
   if (spark[key] === 0) return;
+  const inSpark = eq(sparks.id, sparkId);
+  // Locked first, so that no message arrives while the rest are counted.
+  await tx.db.select().from(sparks).where(inSpark).for('no key update');
   const rows = await tx.db
     .update(sparks)
     .set({ [key]: sql`least(${sparks[key]}, ${left})` })
-    .where(eq(sparks.id, sparkId))
+    .where(inSpark)
     .returning();
   tx.emit(readerId, 'spark:read', { id: sparkId, unread: only(rows)[key] });
 }

@@ -28,17 +28,35 @@ export function holdingBoth(a: string, b: string): SQL | undefined {
 
 export const NOT_ENDED = inArray(teams.status, ['invited', 'active']);
 
+async function findTeam(
+  scope: Scope,
+  memberId: string,
+  teamId: string
+): Promise<TeamRow | undefined> {
+  const [team] = await scope.db
+    .select()
+    .from(teams)
+    .where(and(eq(teams.id, teamId), holdingAny(memberId)));
+  return team;
+}
+
 /** One of the member's Teams or invitations, in any status, or NOT_FOUND. */
 export async function ownTeam(
   scope: Scope,
   memberId: string,
   teamId: string
 ): Promise<TeamRow> {
-  const [team] = await scope.db
-    .select()
-    .from(teams)
-    .where(and(eq(teams.id, teamId), holdingAny(memberId)));
-  return found(team);
+  return found(await findTeam(scope, memberId, teamId));
+}
+
+/** Whom to lock for a call that names a Team. A Team's members never change. */
+export async function involvedIn(
+  scope: Scope,
+  memberId: string,
+  teamId: string | null | undefined
+): Promise<string[]> {
+  const team = teamId ? await findTeam(scope, memberId, teamId) : undefined;
+  return team ? membersOf(team) : [memberId];
 }
 
 /** The Team as `partner`'s other half sees it. */

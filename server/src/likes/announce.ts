@@ -1,0 +1,67 @@
+import { tierOf, type Person, type Spark } from '@lvm/core';
+import type { Tx } from '../platform/platform';
+import type { Duo } from '../profiles/duo';
+import { toPerson } from '../profiles/people';
+import { notify } from '../push/notify';
+import type { SparkRow } from '../schema';
+import { otherIn, toSpark } from '../sparks';
+import type { Pair } from './pairs';
+
+const NAMES = new Intl.ListFormat('en');
+
+function namesOf(people: Person[]): string {
+  return NAMES.format(people.map(person => person.displayName));
+}
+
+function holds(spark: SparkRow, memberId: string): boolean {
+  return spark.userAId === memberId || spark.userBId === memberId;
+}
+
+/** Tells one member of their share of what a Like made, and answers with it. */
+export function announceSparks(
+  tx: Tx,
+  memberId: string,
+  made: SparkRow[]
+): Spark[] {
+  const see = (id: string): Person => toPerson(tx, memberId, tx.member(id));
+  const { knocksPerSpark } = tierOf(tx.member(memberId).plusUntil, tx.now);
+  const own = made
+    .filter(spark => holds(spark, memberId))
+    .map(spark => {
+      const otherId = otherIn(spark, memberId);
+      const twin = made.find(row => row !== spark && holds(row, otherId));
+      return {
+        ...toSpark(spark, memberId, see(otherId), knocksPerSpark),
+        alongside: twin && see(otherIn(twin, otherId)),
+      };
+    });
+  for (const spark of own) tx.emit(memberId, 'spark:new', spark);
+  if (own[0]) {
+    notify(tx, memberId, {
+      topic: 'sparks',
+      title: "It's a Spark",
+      body: `You and ${namesOf(own.map(spark => spark.other))} Liked each other.`,
+      target: { screen: 'chat', sparkId: own[0].id },
+    });
+  }
+  return own;
+}
+
+/** Tells the partner whom they have just Liked without tapping. */
+export function tellPartner(tx: Tx, duo: Duo, added: Pair[]): void {
+  const [callerId, partnerId] = duo.memberIds;
+  if (!duo.teamId || !partnerId) return;
+  const see = (id: string): Person => toPerson(tx, partnerId, tx.member(id));
+  const people = added
+    .filter(pair => pair.fromId === partnerId)
+    .map(pair => see(pair.toId));
+  if (people.length === 0) return;
+  const by = see(callerId);
+  tx.emit(partnerId, 'team:liked', { teamId: duo.teamId, by, people });
+  notify(tx, partnerId, {
+    topic: 'teams',
+    title: 'Your Team',
+    body: `${by.displayName} Liked ${namesOf(people)} for you both.`,
+    target: { screen: 'team' },
+  });
+}
