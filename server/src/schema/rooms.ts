@@ -21,6 +21,8 @@ export const rooms = pgTable(
     capacity: integer().notNull(),
     status: text({ enum: ['open', 'live', 'closed'] }).notNull(),
     channelName: text().notNull(),
+    /** Kept beside the seats so that the Party list is an index scan. */
+    seatsTaken: integer().notNull().default(0),
     revision: integer().notNull().default(0),
     startedAt: time().notNull(),
     closesAt: time(),
@@ -31,11 +33,12 @@ export const rooms = pgTable(
       .on(table.sparkId)
       .where(sql`${table.endedAt} is null`),
     index()
-      .on(table.kind, table.startedAt)
+      .on(table.kind, table.seatsTaken)
       .where(sql`${table.endedAt} is null`),
     index()
       .on(table.closesAt)
       .where(sql`${table.endedAt} is null`),
+    index().on(table.endedAt),
   ]
 );
 

@@ -1,0 +1,6 @@
+export { openSparkTime } from './lifecycle';
+export { removeFromRooms, separateInRooms } from './partings';
+export { presentRoom } from './present';
+export { ring } from './rings';
+export { readRoster, type Roster } from './roster';
+export { takeSeats } from './seats';

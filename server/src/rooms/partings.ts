@@ -1,0 +1,93 @@
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import type { Tx } from '../platform/platform';
+import { roomGuests, roomMembers, rooms } from '../schema';
+import { lockRooms, publish } from './lifecycle';
+import { seatsOf } from './roster';
+import { freeSeats } from './seats';
+
+async function republish(tx: Tx, roomIds: string[]): Promise<void> {
+  for (const room of await lockRooms(tx, roomIds)) {
+    if (room.status !== 'closed') await publish(tx, room.id);
+  }
+}
+
+/**
+ * After a block or unblock between two locked members. Both keep their seats;
+ * each one's view of the room, and the media between them, follows the block.
+ */
+export async function separateInRooms(
+  tx: Tx,
+  a: string,
+  b: string
+): Promise<void> {
+  const seats = await seatsOf(tx, [a, b]);
+  await republish(
+    tx,
+    seats.map(seat => seat.roomId)
+  );
+}
+
+/** Puts a locked member out of one room or of all; `bar` keeps them out of that one. */
+export async function removeFromRooms(
+  tx: Tx,
+  userId: string,
+  { roomId, bar = false }: { roomId?: string; bar?: boolean } = {}
+): Promise<void> {
+  if (roomId && bar && (await tx.db.$count(rooms, eq(rooms.id, roomId)))) {
+    const barred = { barred: true, rungAt: null };
+    await tx.db
+      .insert(roomGuests)
+      .values({ roomId, userId, byUserId: userId, reason: 'invite', ...barred })
+      .onConflictDoUpdate({
+        target: [roomGuests.roomId, roomGuests.userId],
+        set: barred,
+      });
+  }
+  await freeSeats(
+    tx,
+    [userId],
+    seat => roomId === undefined || seat.roomId === roomId,
+    'removed'
+  );
+}
+
+/** Partners who are inside stay, as solo members. A seat held for one is freed. */
+export async function releaseTeam(
+  tx: Tx,
+  teamId: string,
+  memberIds: string[]
+): Promise<void> {
+  const seats = await seatsOf(tx, memberIds);
+  const roomIds = seats.filter(s => s.teamId === teamId).map(s => s.roomId);
+  await lockRooms(tx, roomIds);
+  const withdrawn = await tx.db
+    .delete(roomGuests)
+    .where(
+      and(
+        inArray(roomGuests.userId, memberIds),
+        inArray(roomGuests.byUserId, memberIds),
+        eq(roomGuests.reason, 'partner'),
+        isNotNull(roomGuests.rungAt)
+      )
+    )
+    .returning();
+  await freeSeats(
+    tx,
+    memberIds,
+    seat =>
+      seat.state === 'held' &&
+      withdrawn.some(g => g.roomId === seat.roomId && g.userId === seat.userId),
+    'removed'
+  );
+  await tx.db
+    .update(roomMembers)
+    .set({ teamId: null })
+    .where(
+      and(
+        inArray(roomMembers.userId, memberIds),
+        eq(roomMembers.teamId, teamId),
+        isNull(roomMembers.leftAt)
+      )
+    );
+  await republish(tx, roomIds);
+}
