@@ -162,6 +162,7 @@ CREATE TABLE "rooms" (
 	"capacity" integer NOT NULL,
 	"status" text NOT NULL,
 	"channel_name" text NOT NULL,
+	"seats_taken" integer DEFAULT 0 NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"closes_at" timestamp (3) with time zone,
@@ -275,6 +276,7 @@ CREATE INDEX "likes_from_team_id_created_at_index" ON "likes" USING btree ("from
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at") WHERE "subscriptions"."check_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_suspended_until_index" ON "users" USING btree ("suspended_until") WHERE "users"."status" = 'suspended';--> statement-breakpoint
+CREATE INDEX "users_push_token_index" ON "users" USING btree ("push_token") WHERE "users"."push_token" is not null;--> statement-breakpoint
 CREATE INDEX "users_deleted_at_index" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "room_guests_user_id_rung_at_index" ON "room_guests" USING btree ("user_id","rung_at");--> statement-breakpoint
 CREATE INDEX "room_guests_by_user_id_index" ON "room_guests" USING btree ("by_user_id");--> statement-breakpoint
@@ -284,8 +286,9 @@ CREATE INDEX "room_members_room_id_left_at_index" ON "room_members" USING btree 
 CREATE INDEX "room_members_user_id_left_at_index" ON "room_members" USING btree ("user_id","left_at");--> statement-breakpoint
 CREATE INDEX "room_members_expires_at_index" ON "room_members" USING btree ("expires_at") WHERE "room_members"."left_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "rooms_spark_id_index" ON "rooms" USING btree ("spark_id") WHERE "rooms"."ended_at" is null;--> statement-breakpoint
-CREATE INDEX "rooms_kind_started_at_index" ON "rooms" USING btree ("kind","started_at") WHERE "rooms"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "rooms_kind_seats_taken_index" ON "rooms" USING btree ("kind","seats_taken") WHERE "rooms"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "rooms_closes_at_index" ON "rooms" USING btree ("closes_at") WHERE "rooms"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "rooms_ended_at_index" ON "rooms" USING btree ("ended_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "reports_target_user_id_status_index" ON "reports" USING btree ("target_user_id","status");--> statement-breakpoint
 CREATE INDEX "reports_evidence_clip_id_index" ON "reports" USING btree ("evidence_clip_id");--> statement-breakpoint

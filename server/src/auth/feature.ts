@@ -12,7 +12,7 @@ import {
   issueCode,
 } from './codes';
 import { readContact } from './contact';
-import { revokeSession } from './sessions';
+import { signOut } from './sessions';
 import { signIn } from './signIn';
 
 const WINDOW_MS = 10 * MINUTE_MS;
@@ -62,7 +62,7 @@ export function authFeature(): Feature {
       });
 
       route(authRoutes.signOut, async call => {
-        await revokeSession(call, call.sessionId);
+        await signOut(call, call);
         return {};
       });
     },

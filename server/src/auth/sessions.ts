@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { digest } from '../platform/digest';
-import type { Identify } from '../platform/feature';
+import type { Caller, Identify } from '../platform/feature';
 import type { Scope, Tx } from '../platform/platform';
 import { memberChannel, sessionChannel } from '../platform/realtime';
 import { unauthenticated } from '../platform/standing';
@@ -29,9 +29,17 @@ export const identify: Identify = async (scope, token) => {
   return caller;
 };
 
-export async function revokeSession(scope: Scope, id: string): Promise<void> {
-  await scope.db.delete(sessions).where(eq(sessions.id, id));
-  scope.platform.realtime.disconnect(sessionChannel(id));
+export async function signOut(
+  { db, platform }: Scope,
+  { member, sessionId }: Caller
+): Promise<void> {
+  // A signed-out phone gets no notifications; others register again on opening.
+  await db
+    .update(users)
+    .set({ pushToken: null })
+    .where(eq(users.id, member.id));
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  platform.realtime.disconnect(sessionChannel(sessionId));
 }
 
 export async function revokeAllSessions(tx: Tx, userId: string): Promise<void> {

@@ -6,6 +6,7 @@ import type { Platform, Tx } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import { transact } from '../platform/transact';
 import { toMe } from '../profiles/me';
+import { readMember } from '../profiles/people';
 import { users, type Member } from '../schema';
 import { redeemCode } from './codes';
 import { openSession } from './sessions';
@@ -46,7 +47,8 @@ export async function signIn(
       .where(eq(users.contact, contact));
     const member = known ?? (await createMember(tx, contact, check));
     const token = await openSession(tx, member.id);
-    return { token, me: await toMe(tx, member) };
+    await tx.hook('signedIn', member);
+    return { token, me: await toMe(tx, await readMember(tx, member.id)) };
   });
   if (!signedIn) {
     throw new Refusal('BAD_CODE', 'That code is wrong or has expired.');

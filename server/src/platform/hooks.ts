@@ -1,10 +1,16 @@
-import type { ClipRow, RoomRow } from '../schema';
+import type { ClipRow, Member, RoomRow } from '../schema';
 
 /**
  * What one feature lets others take part in, without importing them. Each runs
  * inside the transaction that caused it.
  */
 export interface HookEvents {
+  /** A code was accepted, for a new member or a known one. */
+  signedIn: Member;
+  /** New Likes that are not answered yet. Everyone named is locked. */
+  liked: { fromId: string; toId: string }[];
+  /** Both members are locked. */
+  teamInvited: { teamId: string; inviteeId: string };
   /** The clip's owner is locked. */
   clipLive: ClipRow;
   /** The clip's owner is locked. */

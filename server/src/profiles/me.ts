@@ -53,7 +53,7 @@ export async function toMe(scope: Scope, member: Member): Promise<Me> {
     plusUntil: member.plusUntil?.toISOString() ?? null,
     termsAccepted: hasAcceptedTerms(member),
     notifications: notificationsOf(member),
-    clip: clip && toClip(scope, clip),
+    clip: clip && toClip(scope, clip, member.hiddenByReports),
     canLike: await canLike(scope, member),
     team: await activeTeam(scope, member),
     limits: await limitsOf(scope, member),

@@ -5,12 +5,19 @@ import type { Scope } from '../platform/platform';
 import { clips, type ClipRow, type Member } from '../schema';
 
 /** A clip as its owner sees it. */
-export function toClip(scope: Scope, clip: ClipRow): Clip {
+export function toClip(
+  scope: Scope,
+  clip: ClipRow,
+  hiddenByReports = false
+): Clip {
   return {
     id: clip.id,
     kind: clip.kind,
     status: clip.status,
-    underReview: clip.status === 'pending' && clip.heldAt !== null,
+    underReview:
+      clip.status === 'live'
+        ? hiddenByReports
+        : clip.status === 'pending' && clip.heldAt !== null,
     durationSec: clip.durationSec,
     ...clipAddresses(scope, clip.ownerId, clip.id),
   };

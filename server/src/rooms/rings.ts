@@ -40,7 +40,7 @@ export async function ring(
   const { id: roomId, kind } = room;
   tx.emit(userId, 'room:ring', { roomId, kind, reason, from, knockId });
   const place = kind === 'party' ? 'Party Time' : 'Spark Time';
-  await notify(tx, userId, {
+  notify(tx, userId, {
     topic: reason === 'knock' ? 'knocks' : 'rooms',
     title: place,
     body: `${from.displayName} ${INVITATIONS[reason]} ${place}.`,

@@ -54,6 +54,9 @@ export const users = pgTable(
       .on(table.suspendedUntil)
       .where(sql`${table.status} = 'suspended'`),
     index()
+      .on(table.pushToken)
+      .where(sql`${table.pushToken} is not null`),
+    index()
       .on(table.deletedAt)
       .where(sql`${table.deletedAt} is not null`),
   ]
