@@ -53,6 +53,14 @@ CREATE TABLE "likes" (
 	CONSTRAINT "likes_fromUserId_toUserId_unique" UNIQUE("from_user_id","to_user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "counted_views" (
+	"viewer_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"clip_id" uuid NOT NULL,
+	"counted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "counted_views_viewer_id_id_pk" PRIMARY KEY("viewer_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "handouts" (
 	"viewer_id" uuid NOT NULL,
 	"clip_id" uuid NOT NULL,
@@ -61,8 +69,26 @@ CREATE TABLE "handouts" (
 	"partner_id" uuid,
 	"day" timestamp (3) with time zone NOT NULL,
 	"handed_at" timestamp (3) with time zone NOT NULL,
+	"position" smallint DEFAULT 0 NOT NULL,
 	"viewed_at" timestamp (3) with time zone,
+	"unplayable" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "handouts_viewer_id_clip_id_pk" PRIMARY KEY("viewer_id","clip_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lounge_tickets" (
+	"number" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "lounge_tickets_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"owner_id" uuid NOT NULL,
+	CONSTRAINT "lounge_tickets_ownerId_unique" UNIQUE("owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "share_links" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	CONSTRAINT "share_links_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "shown_likes" (
+	"like_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "installation" (
@@ -237,8 +263,13 @@ ALTER TABLE "knocks" ADD CONSTRAINT "knocks_to_user_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "knocks" ADD CONSTRAINT "knocks_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "counted_views" ADD CONSTRAINT "counted_views_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handouts" ADD CONSTRAINT "handouts_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handouts" ADD CONSTRAINT "handouts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handouts" ADD CONSTRAINT "handouts_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lounge_tickets" ADD CONSTRAINT "lounge_tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shown_likes" ADD CONSTRAINT "shown_likes_like_id_likes_id_fk" FOREIGN KEY ("like_id") REFERENCES "public"."likes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_usage" ADD CONSTRAINT "daily_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -273,6 +304,12 @@ CREATE INDEX "knocks_expires_at_index" ON "knocks" USING btree ("expires_at") WH
 CREATE INDEX "knocks_purge_at_index" ON "knocks" USING btree ("purge_at") WHERE "knocks"."purge_at" is not null;--> statement-breakpoint
 CREATE INDEX "likes_to_user_id_created_at_index" ON "likes" USING btree ("to_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "likes_from_team_id_created_at_index" ON "likes" USING btree ("from_team_id","created_at") WHERE "likes"."from_team_id" is not null;--> statement-breakpoint
+CREATE INDEX "counted_views_counted_at_index" ON "counted_views" USING btree ("counted_at");--> statement-breakpoint
+CREATE INDEX "handouts_viewer_id_day_index" ON "handouts" USING btree ("viewer_id","day");--> statement-breakpoint
+CREATE INDEX "handouts_unviewed" ON "handouts" USING btree ("viewer_id") WHERE "handouts"."viewed_at" is null and not "handouts"."unplayable";--> statement-breakpoint
+CREATE INDEX "handouts_author_id_index" ON "handouts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "handouts_partner_id_index" ON "handouts" USING btree ("partner_id") WHERE "handouts"."partner_id" is not null;--> statement-breakpoint
+CREATE INDEX "handouts_handed_at_index" ON "handouts" USING btree ("handed_at");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at") WHERE "subscriptions"."check_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_suspended_until_index" ON "users" USING btree ("suspended_until") WHERE "users"."status" = 'suspended';--> statement-breakpoint
