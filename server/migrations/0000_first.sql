@@ -202,6 +202,30 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "evidence" (
+	"report_id" uuid PRIMARY KEY NOT NULL,
+	"subject_name" text NOT NULL,
+	"messages" jsonb,
+	"still" text
+);
+--> statement-breakpoint
+CREATE TABLE "evidence_roster" (
+	"report_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"display_name" text NOT NULL,
+	CONSTRAINT "evidence_roster_report_id_user_id_pk" PRIMARY KEY("report_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"moderator_id" uuid,
+	"subject_id" uuid NOT NULL,
+	"item_id" uuid,
+	"action" text NOT NULL,
+	"days" integer,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reporter_id" uuid NOT NULL,
@@ -211,6 +235,7 @@ CREATE TABLE "reports" (
 	"evidence_clip_id" uuid,
 	"reason" text NOT NULL,
 	"note" text,
+	"score" real,
 	"status" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"moderator_id" uuid
@@ -281,8 +306,14 @@ ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOR
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evidence" ADD CONSTRAINT "evidence_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evidence_roster" ADD CONSTRAINT "evidence_roster_report_id_evidence_report_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."evidence"("report_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evidence_roster" ADD CONSTRAINT "evidence_roster_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_spark_id_sparks_id_fk" FOREIGN KEY ("spark_id") REFERENCES "public"."sparks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sparks" ADD CONSTRAINT "sparks_user_a_id_users_id_fk" FOREIGN KEY ("user_a_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -327,8 +358,15 @@ CREATE INDEX "rooms_kind_seats_taken_index" ON "rooms" USING btree ("kind","seat
 CREATE INDEX "rooms_closes_at_index" ON "rooms" USING btree ("closes_at") WHERE "rooms"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "rooms_ended_at_index" ON "rooms" USING btree ("ended_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "evidence_roster_user_id_index" ON "evidence_roster" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "moderation_log_created_at_index" ON "moderation_log" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "moderation_log_moderator_id_index" ON "moderation_log" USING btree ("moderator_id");--> statement-breakpoint
+CREATE INDEX "moderation_log_subject_id_index" ON "moderation_log" USING btree ("subject_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("reporter_id","target_user_id") WHERE "reports"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_target_user_id_status_index" ON "reports" USING btree ("target_user_id","status");--> statement-breakpoint
 CREATE INDEX "reports_evidence_clip_id_index" ON "reports" USING btree ("evidence_clip_id");--> statement-breakpoint
+CREATE INDEX "reports_moderator_id_index" ON "reports" USING btree ("moderator_id");--> statement-breakpoint
 CREATE INDEX "messages_spark_id_position_index" ON "messages" USING btree ("spark_id","position");--> statement-breakpoint
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "sparks_user_a_id_last_activity_at_id_index" ON "sparks" USING btree ("user_a_id","last_activity_at","id");--> statement-breakpoint
