@@ -1,6 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { outboxApi } from '../services/api/outbox';
-import { sessionToken } from '../services/credentials';
 import { serverNow } from '../services/serverClock';
 import { socket } from '../services/socket';
 import { backoffMs } from '../utils/backoff';
@@ -60,9 +59,10 @@ function send(batch: Batch, dispatch: AppDispatch): Promise<unknown> {
   ).unwrap();
 }
 
+let sender: Sender | undefined;
+
 /** Sends one session's queue, one call at a time. */
 class Sender {
-  private readonly token = sessionToken();
   /** A kind that the server cannot take yet waits without holding up the others. */
   private readonly held = new Map<OutboxKind, ReturnType<typeof setTimeout>>();
   private failures = 0;
@@ -90,7 +90,7 @@ class Sender {
   }
 
   private get active(): boolean {
-    return this.token === sessionToken();
+    return this === sender;
   }
 
   private async run(): Promise<void> {
@@ -151,8 +151,6 @@ class Sender {
     this.store.dispatch(stalled());
   }
 }
-
-let sender: Sender | undefined;
 
 listen({
   matcher: isAnyOf(signedIn, signedOut),

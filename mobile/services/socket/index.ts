@@ -79,6 +79,7 @@ class SocketService {
     if (token === this.token) return;
     this.token = token;
     this.close();
+    this.waiters.forEach(wake => wake());
     this.settle();
   }
 
