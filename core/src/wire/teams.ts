@@ -59,6 +59,8 @@ export const teamRoutes = {
 
 export interface TeamEvents {
   'team:update': Team;
+  /** Your Team has a new Spark: read its activity again. */
+  'team:activity': { teamId: string };
   /** Your partner Liked these people in your name. */
   'team:liked': { teamId: string; by: Person; people: Person[] };
 }

@@ -1,9 +1,10 @@
 import { tierOf, type Person, type Spark } from '@lvm/core';
+import { inArray } from 'drizzle-orm';
 import type { Tx } from '../platform/platform';
 import type { Duo } from '../profiles/duo';
 import { toPerson } from '../profiles/people';
 import { notify } from '../push/notify';
-import type { SparkRow } from '../schema';
+import { partnerships, type SparkRow } from '../schema';
 import { otherIn, toSpark } from '../sparks';
 import type { Pair } from './pairs';
 
@@ -63,5 +64,23 @@ export function tellPartner(tx: Tx, duo: Duo, added: Pair[]): void {
     title: 'Your Team',
     body: `${by.displayName} Liked ${namesOf(people)} for you both.`,
     target: { screen: 'team' },
+  });
+}
+
+/** A Team's Like may be answered for one partner only, yet both list the Spark. */
+export function tellTeams(tx: Tx, duo: Duo, mutual: Pair[]): void {
+  const teamIds = mutual
+    .flatMap(pair => [duo.teamId, pair.returned?.fromTeamId])
+    .filter(id => typeof id === 'string');
+  if (teamIds.length === 0) return;
+  const { database, realtime } = tx.platform;
+  tx.afterCommit(async () => {
+    const partners = await database.db
+      .select()
+      .from(partnerships)
+      .where(inArray(partnerships.teamId, teamIds));
+    for (const { userId, teamId } of partners) {
+      realtime.emit(userId, 'team:activity', { teamId });
+    }
   });
 }

@@ -6,7 +6,7 @@ import type { Duo } from '../profiles/duo';
 import { canLike } from '../profiles/ownClip';
 import { limitsOf, spendLike } from '../profiles/usage';
 import { likes, sparks, type SparkRow } from '../schema';
-import { announceSparks, tellPartner } from './announce';
+import { announceSparks, tellPartner, tellTeams } from './announce';
 import { readPairs, type Pair } from './pairs';
 
 /** A Like that the partner made becomes the member's own once they tap it too. */
@@ -81,6 +81,7 @@ export async function giveLike(
   others.delete(caller.id);
   for (const id of others) announceSparks(tx, id, made);
   tellPartner(tx, duo, added);
+  tellTeams(tx, duo, mutual);
   await tx.hook(
     'liked',
     added.filter(pair => !pair.returned)
