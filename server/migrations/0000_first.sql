@@ -53,6 +53,12 @@ CREATE TABLE "likes" (
 	CONSTRAINT "likes_fromUserId_toUserId_unique" UNIQUE("from_user_id","to_user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "relay_pins" (
+	"room_id" uuid PRIMARY KEY NOT NULL,
+	"node_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "counted_views" (
 	"viewer_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -288,6 +294,7 @@ ALTER TABLE "knocks" ADD CONSTRAINT "knocks_to_user_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "knocks" ADD CONSTRAINT "knocks_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "relay_pins" ADD CONSTRAINT "relay_pins_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counted_views" ADD CONSTRAINT "counted_views_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handouts" ADD CONSTRAINT "handouts_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handouts" ADD CONSTRAINT "handouts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -335,6 +342,8 @@ CREATE INDEX "knocks_expires_at_index" ON "knocks" USING btree ("expires_at") WH
 CREATE INDEX "knocks_purge_at_index" ON "knocks" USING btree ("purge_at") WHERE "knocks"."purge_at" is not null;--> statement-breakpoint
 CREATE INDEX "likes_to_user_id_created_at_index" ON "likes" USING btree ("to_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "likes_from_team_id_created_at_index" ON "likes" USING btree ("from_team_id","created_at") WHERE "likes"."from_team_id" is not null;--> statement-breakpoint
+CREATE INDEX "relay_pins_node_id_index" ON "relay_pins" USING btree ("node_id");--> statement-breakpoint
+CREATE INDEX "relay_pins_expires_at_index" ON "relay_pins" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "counted_views_counted_at_index" ON "counted_views" USING btree ("counted_at");--> statement-breakpoint
 CREATE INDEX "handouts_viewer_id_day_index" ON "handouts" USING btree ("viewer_id","day");--> statement-breakpoint
 CREATE INDEX "handouts_unviewed" ON "handouts" USING btree ("viewer_id") WHERE "handouts"."viewed_at" is null and not "handouts"."unplayable";--> statement-breakpoint

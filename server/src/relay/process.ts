@@ -1,0 +1,73 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { childPath } from '../platform/paths';
+import type { LinkNotice, Notice, Order, RelaySettings } from './protocol';
+
+const PING_MS = 250;
+/** Counted in pings, not time, so that a stall of the server kills no relay. */
+const HUNG_AFTER_PINGS = 10;
+const START_WITHIN_PINGS = 80;
+
+export interface RelayEvents {
+  notice(notice: LinkNotice): void;
+  /** Its rooms are gone. The next order starts it again. */
+  died(cause: string): void;
+}
+
+/** One relay child process, started on first need and watched from then on. */
+export class RelayProcess {
+  #child?: ChildProcess;
+  /** Orders that wait for the child to be ready. */
+  #waiting?: Order[];
+
+  constructor(
+    private readonly settings: RelaySettings,
+    private readonly events: RelayEvents
+  ) {}
+
+  send(order: Order): void {
+    this.#child ??= this.#start();
+    if (this.#waiting) this.#waiting.push(order);
+    // A failed write is followed by the child's exit, which is handled.
+    else this.#child.send(order, () => undefined);
+  }
+
+  async stop(): Promise<void> {
+    const child = this.#child;
+    this.#child = undefined;
+    if (child?.kill('SIGKILL')) await once(child, 'exit');
+  }
+
+  #start(): ChildProcess {
+    const child = fork(childPath('relay'), [JSON.stringify(this.settings)], {
+      // It reads strangers' packets, so it is given none of the server's secrets.
+      env: {},
+      execArgv: [],
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+    this.#waiting = [];
+    let patience = START_WITHIN_PINGS;
+    const watchdog = setInterval(() => {
+      if (--patience < 0) child.kill('SIGKILL');
+      else if (!this.#waiting) child.send({ type: 'ping' }, () => undefined);
+    }, PING_MS);
+
+    const ended = (cause: unknown): void => {
+      clearInterval(watchdog);
+      if (this.#child !== child) return;
+      this.#child = undefined;
+      this.events.died(patience < 0 ? 'it hung' : String(cause));
+    };
+    child.on('error', ended);
+    child.on('exit', (code, signal) => ended(signal ?? `exit code ${code}`));
+    child.on('message', (notice: Notice) => {
+      if (this.#child !== child) return;
+      if (notice.type !== 'pong') return this.events.notice(notice);
+      patience = HUNG_AFTER_PINGS;
+      const waiting = this.#waiting ?? [];
+      this.#waiting = undefined;
+      for (const order of waiting) this.send(order);
+    });
+    return child;
+  }
+}
