@@ -1,3 +1,30 @@
-export function LiveMount(): null {
-  return null;
+import { ROOM } from '@lvm/core';
+import { useEffect, type ReactElement } from 'react';
+import { enterRoom, useRings } from '../../hooks/useRings';
+import { STAY_NOTED_EVERY_MS } from '../../hooks/useVisit';
+import { useAppStore } from '../../store/hooks';
+import { selectStay } from '../../store/live';
+import { RingBanner } from '../components/live/RingBanner';
+
+export function LiveMount(): ReactElement | null {
+  const store = useAppStore();
+  const { ring, join, decline } = useRings();
+
+  // Opening the app is no tap on the camera, so the member returns unseen.
+  useEffect(() => {
+    const stay = selectStay(store.getState());
+    const keptMs = ROOM.reconnectMs + STAY_NOTED_EVERY_MS;
+    if (stay && Date.now() - stay.seenAt < keptMs) {
+      enterRoom(stay.roomId, false);
+    }
+  }, [store]);
+
+  if (!ring) return null;
+  return (
+    <RingBanner
+      ring={ring}
+      onJoin={() => join(ring)}
+      onDecline={() => decline(ring)}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { BlankScreen } from '../screens/BlankScreen';
+import { RoomScreen } from '../screens/RoomScreen';
 import type { FeatureScreens } from './types';
 
 export interface LiveParams {
@@ -9,8 +9,9 @@ export interface LiveParams {
 export const liveScreens: FeatureScreens<LiveParams> = {
   // A link or a reload is no tap, so it never turns the camera on.
   Room: {
-    component: BlankScreen,
+    component: RoomScreen,
     link: { path: 'rooms/:roomId', parse: { live: () => false } },
     dark: true,
+    options: { gestureEnabled: false },
   },
 };

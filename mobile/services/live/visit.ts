@@ -1,0 +1,194 @@
+import { ROOM, type Room, type ServerEvents } from '@lvm/core';
+import { backoffMs } from '../../utils/backoff';
+import { errorCode, isTransient, type ApiError } from '../../utils/errors';
+import { socket } from '../socket';
+import {
+  NO_MEDIA,
+  type Device,
+  type Facing,
+  type MediaState,
+  type RoomMedia,
+} from './roomMedia';
+
+export type Ending = ServerEvents['room:out']['reason'] | ApiError['code'];
+
+export interface VisitState {
+  room?: Room;
+  /** Whether the current socket has the seat. */
+  seated: boolean;
+  ending?: Ending;
+  media: MediaState;
+  /** Members with a seat whose media has stopped arriving. */
+  droppedIds: string[];
+  /** Whether the member has tapped to be seen or heard. */
+  consented: boolean;
+  refused: Record<Device, boolean>;
+  facing: Facing;
+  inBackground: boolean;
+}
+
+/** One stay in one room: the seat, the devices and the way back after a drop. */
+export class Visit {
+  state: VisitState = {
+    seated: false,
+    media: NO_MEDIA,
+    droppedIds: [],
+    consented: false,
+    refused: { microphone: false, camera: false },
+    facing: 'user',
+    inBackground: false,
+  };
+  private readonly cleanUps: (() => void)[];
+  private wantsCamera = false;
+  private attempt = 0;
+  private timer?: ReturnType<typeof setTimeout>;
+  private lapse?: ReturnType<typeof setTimeout>;
+  private droppedAt?: number;
+
+  constructor(
+    private readonly roomId: string,
+    private readonly media: RoomMedia,
+    private readonly changed: (state: VisitState) => void
+  ) {
+    media.onChange(state => this.mediaChanged(state));
+    media.onMemberDropped(id =>
+      this.set({ droppedIds: [...this.state.droppedIds, id] })
+    );
+    this.cleanUps = [
+      socket.holdOpen(),
+      socket.on('room:update', room => this.roomChanged(room)),
+      socket.on('room:out', out => {
+        // Before that, it is about a seat of an earlier visit.
+        if (out.roomId === roomId && this.state.seated) this.end(out.reason);
+      }),
+      () => media.leave(),
+    ];
+  }
+
+  setConnected(connected: boolean): void {
+    if (this.state.ending) return;
+    this.attempt += 1;
+    clearTimeout(this.timer);
+    if (connected) return void this.enter(this.attempt);
+    if (!this.state.seated) return;
+    this.set({ seated: false });
+    this.droppedAt = Date.now();
+    this.lapse = setTimeout(() => this.end('timeout'), ROOM.reconnectMs);
+  }
+
+  setInBackground(inBackground: boolean): void {
+    const changed = inBackground !== this.state.inBackground;
+    this.set({ inBackground });
+    if (changed && this.wantsCamera) this.runCamera();
+  }
+
+  goLive(): void {
+    this.setMicrophone(true);
+    this.setCamera(true);
+  }
+
+  setMicrophone(on: boolean): void {
+    if (this.state.ending) return;
+    this.note('microphone', false);
+    this.media.mute(!on).catch(() => this.note('microphone', true));
+  }
+
+  setCamera(on: boolean): void {
+    this.wantsCamera = on;
+    this.note('camera', false);
+    this.runCamera();
+  }
+
+  flip(): void {
+    this.set({ facing: this.state.facing === 'user' ? 'environment' : 'user' });
+    this.runCamera();
+  }
+
+  leave(): void {
+    if (this.state.ending) return;
+    this.end('left');
+    // If this cannot be sent, the seat lapses by itself.
+    socket.send('room:leave', { roomId: this.roomId }).catch(() => undefined);
+  }
+
+  private async enter(attempt: number, failures = 0): Promise<void> {
+    // Timers stand still while a phone sleeps.
+    const awayMs = Date.now() - (this.droppedAt ?? Date.now());
+    if (awayMs > ROOM.reconnectMs) return this.end('timeout');
+    try {
+      const room = await socket.send('room:join', { roomId: this.roomId });
+      if (attempt !== this.attempt) return;
+      clearTimeout(this.lapse);
+      this.droppedAt = undefined;
+      this.roomChanged(room);
+      this.set({ seated: true, droppedIds: [] });
+      this.media.join(this.roomId);
+      this.tellDevices();
+    } catch (error) {
+      if (attempt !== this.attempt) return;
+      if (!isTransient(error)) return this.end(errorCode(error));
+      this.timer = setTimeout(
+        () => void this.enter(attempt, failures + 1),
+        backoffMs(failures + 1)
+      );
+    }
+  }
+
+  private runCamera(): void {
+    if (this.state.ending) return;
+    const on = this.wantsCamera && !this.state.inBackground;
+    this.media.camera(on, this.state.facing).catch(() => {
+      // Android's question is itself a trip to the background: do not ask on return.
+      this.wantsCamera = false;
+      this.note('camera', true);
+    });
+  }
+
+  private note(device: Device, refused: boolean): void {
+    const all = { ...this.state.refused, [device]: refused };
+    this.set({ consented: true, refused: all });
+  }
+
+  /** The relay forwards only what the seat says is on. */
+  private tellDevices(): void {
+    if (!this.state.seated) return;
+    const { microphone, camera } = this.state.media;
+    clearTimeout(this.timer);
+    socket
+      .send('room:devices', { roomId: this.roomId, microphone, camera })
+      .catch((error: unknown) => {
+        if (!this.state.seated || !isTransient(error)) return;
+        this.timer = setTimeout(() => this.tellDevices(), backoffMs(2));
+      });
+  }
+
+  private roomChanged(room: Room): void {
+    const known = this.state.room?.revision ?? -1;
+    if (room.id !== this.roomId || room.revision < known) return;
+    const droppedIds = this.state.droppedIds.filter(id =>
+      room.members.some(({ person }) => person.id === id)
+    );
+    this.set({ room, droppedIds });
+  }
+
+  private mediaChanged(media: MediaState): void {
+    const { media: was, droppedIds } = this.state;
+    this.set({ media, droppedIds: droppedIds.filter(id => !media.feeds[id]) });
+    if (media.microphone !== was.microphone || media.camera !== was.camera) {
+      this.tellDevices();
+    }
+  }
+
+  private end(ending: Ending): void {
+    this.attempt += 1;
+    clearTimeout(this.timer);
+    clearTimeout(this.lapse);
+    this.set({ ending, seated: false });
+    this.cleanUps.splice(0).forEach(cleanUp => cleanUp());
+  }
+
+  private set(change: Partial<VisitState>): void {
+    this.state = { ...this.state, ...change };
+    this.changed(this.state);
+  }
+}
