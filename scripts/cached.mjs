@@ -4,6 +4,7 @@ import {
   existsSync,
   readdirSync,
   readFileSync,
+  rmSync,
   statSync,
   writeFileSync,
 } from 'node:fs';
@@ -12,7 +13,8 @@ import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
-const NOT_INPUT = /^(node_modules|__tests__|ios|android|\..*|.*\.tsbuildinfo)$/;
+const NOT_INPUT =
+  /^(node_modules|__tests__|testing|ios|android|\..*|.*\.tsbuildinfo)$/;
 
 function filesUnder(path) {
   if (!statSync(join(root, path)).isDirectory()) return [path];
@@ -33,17 +35,24 @@ export async function whenChanged(inputs, stamp, work) {
   if (existsSync(stampPath) && readFileSync(stampPath, 'utf8') === digest) {
     return;
   }
+  // Work that is interrupted must not pass for the last one that finished.
+  rmSync(stampPath, { force: true });
   await work();
   writeFileSync(stampPath, digest);
 }
 
-/** Runs a command line with its output shown, and exits if it fails. */
-export function run(command, { cwd = '.', env = {} } = {}) {
+/** Runs a command line with its output shown. Answers whether it succeeded. */
+export function attempt(command, { cwd = '.', env = {} } = {}) {
   const { status } = spawnSync(command, {
     shell: true,
     stdio: 'inherit',
     cwd: join(root, cwd),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
-  if (status !== 0) process.exit(status ?? 1);
+  return status === 0;
+}
+
+/** The same, but exits if it fails. */
+export function run(command, options) {
+  if (!attempt(command, options)) process.exit(1);
 }
