@@ -34,6 +34,7 @@ CREATE TABLE "knocks" (
 	"partner_id" uuid,
 	"to_team_id" uuid,
 	"status" text NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
 	"room_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"delivered_at" timestamp (3) with time zone,

@@ -9,7 +9,8 @@ export const knocksApi = api.injectEndpoints({
     }),
     knock: build.query<Knock, string>({
       query: id => `/v1/knocks/${id}`,
-      providesTags: ['Knocks'],
+      // A clip that is held for review is announced as a change to its owner.
+      providesTags: ['Knocks', 'Me'],
     }),
     knockTimeline: build.infiniteQuery<KnockPage, string, string | null>({
       infiniteQueryOptions: {
@@ -20,7 +21,7 @@ export const knocksApi = api.injectEndpoints({
         url: `/v1/sparks/${sparkId}/knocks`,
         params: { cursor: pageParam ?? undefined },
       }),
-      providesTags: ['Knocks'],
+      providesTags: ['Knocks', 'Me'],
     }),
     sendKnock: build.mutation<Knock, KnockDraft & { sparkId: string }>({
       query: ({ sparkId, ...body }) => ({

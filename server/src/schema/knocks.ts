@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { recordId, time } from './columns';
 import { memberId, users } from './profiles';
 import { sparks } from './sparks';
@@ -23,6 +23,8 @@ export const knocks = pgTable(
     status: text({
       enum: ['sent', 'accepted', 'declined', 'expired'],
     }).notNull(),
+    /** A moderator removed the clip before there was an answer. */
+    removed: boolean().notNull().default(false),
     /** The Spark Time that it last led to. */
     roomId: uuid(),
     createdAt: time().notNull(),
