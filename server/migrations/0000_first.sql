@@ -21,7 +21,14 @@ CREATE TABLE "clips" (
 	"status" text NOT NULL,
 	"ai_score" real,
 	"held_at" timestamp (3) with time zone,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"video_bytes" integer,
+	"poster_bytes" integer,
+	"sample_name" text,
+	"recipe" jsonb,
+	"lease_end" timestamp (3) with time zone,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"purge_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "knocks" (
@@ -334,6 +341,9 @@ ALTER TABLE "teams" ADD CONSTRAINT "teams_member_b_id_users_id_fk" FOREIGN KEY (
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "clips_owner_id_kind_created_at_index" ON "clips" USING btree ("owner_id","kind","created_at");--> statement-breakpoint
+CREATE INDEX "clips_held_at_index" ON "clips" USING btree ("held_at") WHERE "clips"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "clips_lease_end_index" ON "clips" USING btree ("lease_end") WHERE "clips"."lease_end" is not null;--> statement-breakpoint
+CREATE INDEX "clips_purge_at_index" ON "clips" USING btree ("purge_at") WHERE "clips"."purge_at" is not null;--> statement-breakpoint
 CREATE INDEX "knocks_to_user_id_expires_at_index" ON "knocks" USING btree ("to_user_id","expires_at");--> statement-breakpoint
 CREATE INDEX "knocks_from_user_id_expires_at_index" ON "knocks" USING btree ("from_user_id","expires_at");--> statement-breakpoint
 CREATE INDEX "knocks_spark_id_created_at_index" ON "knocks" USING btree ("spark_id","created_at");--> statement-breakpoint

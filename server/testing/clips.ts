@@ -1,31 +1,16 @@
-import { eq } from 'drizzle-orm';
+import { addEncodedClip, SAMPLE_CLIPS } from '../src/clips/samples';
 import { transact } from '../src/platform/transact';
-import { clips, users } from '../src/schema';
 
-/** Gives a member a live clip without an upload. Answers with its id. */
-export function giveClip(
-  server,
-  member,
-  { kind = 'lounge', durationSec = 10 } = {}
-) {
-  return transact(server.platform, [member.id], async tx => {
-    const [clip] = await tx.db
-      .insert(clips)
-      .values({
-        ownerId: member.id,
-        kind,
-        durationSec,
-        status: 'live',
-        createdAt: tx.now,
-      })
-      .returning();
-    if (kind === 'lounge') {
-      await tx.db
-        .update(users)
-        .set({ liveClipId: clip.id })
-        .where(eq(users.id, member.id));
-    }
-    await tx.hook('clipLive', clip);
-    return clip.id;
-  });
+/**
+ * Gives a member a live, playable clip without an upload. Answers with its id.
+ * The file is the sample named, or else the one nearest in length: 3, 4, 10 or 20 s.
+ */
+export function giveClip(server, member, options = {}) {
+  const { kind = 'lounge', durationSec = 10, sample } = options;
+  const gap = clip => Math.abs(clip.durationSec - durationSec);
+  const name =
+    sample ?? SAMPLE_CLIPS.toSorted((a, b) => gap(a) - gap(b))[0].name;
+  return transact(server.platform, [member.id], tx =>
+    addEncodedClip(tx, member.id, { name, durationSec }, kind)
+  );
 }

@@ -1,11 +1,13 @@
 import { join } from 'node:path';
 import type { Config } from './config';
+import type { FileStore } from './fileStore';
+import { folderFiles } from './folderFiles';
+import { s3Files } from './s3Files';
 
-export interface FileStore {
-  folder: string;
-  close(): void;
-}
+export type { ByteRange, FileStore } from './fileStore';
 
 export function openFiles(config: Config): FileStore {
-  return { folder: join(config.DATA_DIR, 'files'), close: () => undefined };
+  return config.S3_BUCKET
+    ? s3Files(config, config.S3_BUCKET)
+    : folderFiles(join(config.DATA_DIR, 'files'));
 }

@@ -1,0 +1,102 @@
+import { DAY_MS, type ClipKind } from '@lvm/core';
+import { and, eq, max } from 'drizzle-orm';
+import { after } from '../platform/clock';
+import { only } from '../platform/database';
+import type { Scope, Tx } from '../platform/platform';
+import { clips, users, type ClipRow } from '../schema';
+
+// Every function here that takes a `Tx` needs the clip's owner locked.
+
+/** Outlasts the app's cache, so that a report sent late still finds its evidence. */
+const KEEP_REMOVED_MS = 2 * DAY_MS;
+export const KEEP_UNUSED_MS = DAY_MS;
+
+type ClipValues = typeof clips.$inferInsert;
+
+export async function readClip(
+  scope: Scope,
+  id: string
+): Promise<ClipRow | undefined> {
+  const [clip] = await scope.db.select().from(clips).where(eq(clips.id, id));
+  return clip;
+}
+
+export async function insertClip(
+  tx: Tx,
+  ownerId: string,
+  kind: ClipKind,
+  values: Partial<ClipValues> & { durationSec: number }
+): Promise<ClipRow> {
+  const { newest } = only(
+    await tx.db
+      .select({ newest: max(clips.createdAt) })
+      .from(clips)
+      .where(and(eq(clips.ownerId, ownerId), eq(clips.kind, kind)))
+  );
+  // The order of uploads decides which clip stays, whatever the nodes' clocks say.
+  const createdAt = newest && newest >= tx.now ? after(newest, 1) : tx.now;
+  const purgeAt = kind === 'knock' ? after(tx.now, KEEP_UNUSED_MS) : null;
+  const rows = await tx.db
+    .insert(clips)
+    .values({ ...values, ownerId, kind, status: 'pending', createdAt, purgeAt })
+    .returning();
+  tx.emit(ownerId, 'me:changed', {});
+  return only(rows);
+}
+
+export async function changeClip(
+  tx: Tx,
+  clip: ClipRow,
+  change: Partial<ClipValues>
+): Promise<ClipRow> {
+  const rows = await tx.db
+    .update(clips)
+    .set(change)
+    .where(eq(clips.id, clip.id))
+    .returning();
+  tx.emit(clip.ownerId, 'me:changed', {});
+  return only(rows);
+}
+
+function retire(tx: Tx, clip: ClipRow): Promise<ClipRow> {
+  const purgeAt = after(tx.now, KEEP_REMOVED_MS);
+  return changeClip(tx, clip, { status: 'removed', purgeAt, leaseEnd: null });
+}
+
+/** Makes a pending clip live, unless a later Lounge clip got there first. */
+export async function publish(tx: Tx, clip: ClipRow): Promise<void> {
+  if (clip.kind === 'lounge') {
+    const [shown] = await tx.db
+      .select({ clip: clips })
+      .from(users)
+      .innerJoin(clips, eq(clips.id, users.liveClipId))
+      .where(eq(users.id, clip.ownerId));
+    if (shown && shown.clip.createdAt > clip.createdAt) {
+      await retire(tx, clip);
+      return;
+    }
+    if (shown) await retire(tx, shown.clip);
+    await tx.db
+      .update(users)
+      .set({ liveClipId: clip.id })
+      .where(eq(users.id, clip.ownerId));
+  }
+  await tx.hook('clipLive', await changeClip(tx, clip, { status: 'live' }));
+}
+
+/** A moderator's yes to a clip that screening held. Any other clip is left as it is. */
+export async function approveClip(tx: Tx, clipId: string): Promise<void> {
+  const clip = await readClip(tx, clipId);
+  if (clip?.status === 'pending' && clip.heldAt) await publish(tx, clip);
+}
+
+/** Stops a clip being served, at once. Its files go later, in the sweep. */
+export async function removeClip(tx: Tx, clipId: string): Promise<void> {
+  const clip = await readClip(tx, clipId);
+  if (!clip || clip.status === 'removed') return;
+  await tx.db
+    .update(users)
+    .set({ liveClipId: null })
+    .where(and(eq(users.id, clip.ownerId), eq(users.liveClipId, clip.id)));
+  await tx.hook('clipRemoved', await retire(tx, clip));
+}
