@@ -13,8 +13,8 @@ import {
 import { accountReducer } from './accountReducer';
 import { serverEvent } from './events';
 import { deliveredOf } from './outbox';
-import { sparkDropped } from './sparkList';
-import type { RootState } from '.';
+import { selectSparks, sparkDropped } from './sparkList';
+import type { AppThunk, RootState } from '.';
 
 /** How many chats stay readable offline. */
 const KEPT_CHATS = 30;
@@ -76,8 +76,13 @@ const slice = createSlice({
       ),
 });
 
-export const { chatsTrimmed } = slice.actions;
 export const chatsReducer = accountReducer(slice, { persist: ['bySpark'] });
 
 export const selectTranscript = (state: RootState, id: string): Transcript =>
   state.sparks.chats.bySpark[id] ?? EMPTY_TRANSCRIPT;
+
+/** Call it only while no chat is open. */
+export const trimChats = (): AppThunk => (dispatch, getState) => {
+  const ids = selectSparks(getState())?.map(spark => spark.id) ?? [];
+  dispatch(slice.actions.chatsTrimmed(ids));
+};

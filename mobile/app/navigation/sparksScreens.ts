@@ -1,4 +1,5 @@
-import { BlankScreen } from '../screens/BlankScreen';
+import { ChatScreen } from '../screens/ChatScreen';
+import { SparksScreen } from '../screens/SparksScreen';
 import type { FeatureScreens } from './types';
 
 export interface SparksParams {
@@ -7,6 +8,6 @@ export interface SparksParams {
 }
 
 export const sparksScreens: FeatureScreens<SparksParams> = {
-  Sparks: { component: BlankScreen, link: 'sparks' },
-  Chat: { component: BlankScreen, link: 'sparks/:sparkId' },
+  Sparks: { component: SparksScreen, link: 'sparks' },
+  Chat: { component: ChatScreen, link: 'sparks/:sparkId' },
 };

@@ -1,4 +1,4 @@
-import { BlankScreen } from '../screens/BlankScreen';
+import { TeamScreen } from '../screens/TeamScreen';
 import type { FeatureScreens } from './types';
 
 export interface TeamsParams {
@@ -6,5 +6,5 @@ export interface TeamsParams {
 }
 
 export const teamsScreens: FeatureScreens<TeamsParams> = {
-  Team: { component: BlankScreen, link: 'team' },
+  Team: { component: TeamScreen, link: 'team' },
 };

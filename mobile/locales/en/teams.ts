@@ -32,6 +32,8 @@ export const teams = {
   },
   invitation: {
     received: '%{name} invited you',
+    terms:
+      'As your partner, %{name} can Like people and send Knock Knocks in your name, and your name and picture show on their clip. You can leave at any time.',
     accept: 'Accept',
     acceptLabel: 'Accept the invitation from %{name}',
     decline: 'Decline',
@@ -51,7 +53,7 @@ export const teams = {
   active: {
     title: 'You and %{name}',
     hint: 'Your Likes come from you both while the Lounge is on Duo.',
-    message: 'Message',
+    lounge: 'To the Lounge',
     leave: 'Leave Team',
     leaveTitle: 'Leave your Team with %{name}?',
     leaveBody:

@@ -1,0 +1,131 @@
+import type { Spark } from '@lvm/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, type ColorName } from '../../../constants/theme';
+import { useKnockQuota } from '../../../hooks/useKnockQuota';
+import { t } from '../../../locales';
+import { selectDraft } from '../../../store/drafts';
+import { useAppSelector } from '../../../store/hooks';
+import { itemsOf, selectOutbox } from '../../../store/outbox';
+import { timeOrDay } from '../../../utils/chatTimes';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { CountBadge } from '../CountBadge';
+import { Icon } from '../Icon';
+import { Pill } from '../Pill';
+import { Tappable } from '../Tappable';
+
+/** More than fits on a line, and less than a screen reader should read out. */
+const PREVIEW_LENGTH = 120;
+
+function usePreview(spark: Spark): { text: string; color: ColorName } {
+  const draft = useAppSelector(state => selectDraft(state, spark.id)).trim();
+  const unsent = itemsOf(useAppSelector(selectOutbox), 'message').findLast(
+    item => item.body.sparkId === spark.id && item.status === 'failed'
+  );
+  const last = spark.lastMessage;
+  if (unsent) {
+    const { body } = unsent.body;
+    return { text: t('sparks.list.unsent', { body }), color: 'redText' };
+  }
+  if (last && spark.unread > 0) return { text: last.body, color: 'text' };
+  if (draft) {
+    return { text: t('sparks.list.draft', { body: draft }), color: 'quiet' };
+  }
+  if (!last) return { text: t('sparks.list.fresh'), color: 'accentText' };
+  const { body, senderId } = last;
+  const theirs = senderId === spark.other.id;
+  return {
+    text: theirs ? body : t('sparks.list.yours', { body }),
+    color: 'quiet',
+  };
+}
+
+interface SparkRowProps {
+  spark: Spark;
+  now: number;
+  onPress(): void;
+}
+
+export function SparkRow({ spark, now, onPress }: SparkRowProps): ReactElement {
+  const { other, unread, asTeam } = spark;
+  const preview = usePreview(spark);
+  const line = [...preview.text.replace(/\s+/g, ' ')]
+    .slice(0, PREVIEW_LENGTH)
+    .join('');
+  const knocks = useKnockQuota(spark);
+  const time = timeOrDay(spark.lastActivityAt, now);
+  const spoken = [
+    other.displayName,
+    asTeam && t('sparks.list.madeAsTeam'),
+    unread > 0 && t('sparks.list.unread', { count: unread }),
+    line,
+    time,
+    knocks.text,
+  ];
+  return (
+    <Tappable
+      testID='spark-row'
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <Avatar person={other} size={52} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <AppText variant='strong' numberOfLines={1} style={styles.name}>
+            {other.displayName}
+          </AppText>
+          {asTeam && (
+            <Pill
+              icon='users'
+              label={t('sparks.list.asTeam')}
+              color='accentText'
+              fill='accentWash'
+            />
+          )}
+          <AppText variant='detail' color='quiet' style={styles.time}>
+            {time}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant={unread > 0 ? 'strong' : 'body'}
+            color={preview.color}
+            numberOfLines={1}
+            style={styles.preview}
+          >
+            {line}
+          </AppText>
+          <CountBadge count={unread} />
+        </View>
+        <View style={styles.line}>
+          <Icon
+            name={knocks.left > 0 ? 'video-camera' : 'clock-o'}
+            size={11}
+            color='quiet'
+          />
+          <AppText variant='detail' color='quiet' style={styles.preview}>
+            {knocks.text}
+          </AppText>
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+  time: { marginStart: 'auto' },
+  // A right-to-left preview stays under its name.
+  preview: { flex: 1, textAlign: 'left' },
+});

@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { useShownSparks } from '../../hooks/useCelebration';
+import { useSpark } from '../../hooks/useSparks';
+import { useToast } from '../../hooks/useToast';
+import { t } from '../../locales';
+import { AppText } from '../components/AppText';
+import { Avatar } from '../components/Avatar';
+import { ChatMenu } from '../components/chat/ChatMenu';
+import { Conversation } from '../components/chat/Conversation';
+import { EmptyState } from '../components/EmptyState';
+import { QueryView } from '../components/QueryView';
+import { Screen } from '../components/Screen';
+import type { ScreenProps } from '../navigation/types';
+
+export function ChatScreen({
+  route,
+  navigation,
+}: ScreenProps<'Chat'>): ReactElement {
+  const { sparkId } = route.params;
+  const query = useSpark(sparkId);
+  const { data: spark, gone } = query;
+  const focused = useIsFocused();
+  const toast = useToast();
+  useShownSparks([{ id: sparkId }]);
+
+  // Under the report sheet or a room, the Chat closes once it is back on top.
+  useEffect(() => {
+    if (!gone || !focused) return;
+    toast.show(t('sparks.chat.ended'));
+    navigation.popTo('Sparks');
+  }, [gone, focused, navigation, toast]);
+
+  const title = spark && (
+    <>
+      <Avatar person={spark.other} size={32} style={styles.face} />
+      <AppText
+        variant='heading'
+        role='heading'
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {spark.other.displayName}
+      </AppText>
+    </>
+  );
+  return (
+    <Screen
+      title={title ?? t('sparks.chat.title')}
+      right={spark && <ChatMenu spark={spark} />}
+    >
+      {gone ? (
+        <EmptyState icon='chain-broken' title={t('sparks.chat.ended')} />
+      ) : (
+        <QueryView query={query}>
+          {open => <Conversation key={open.id} spark={open} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { marginEnd: SPACE.sm },
+  name: { flexShrink: 1 },
+});

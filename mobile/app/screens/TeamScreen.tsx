@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { t } from '../../locales';
+import { useAppSelector } from '../../store/hooks';
+import { selectTeam } from '../../store/teams';
+import { Screen } from '../components/Screen';
+import { ActiveTeam } from '../components/teams/ActiveTeam';
+import { TeamFinder } from '../components/teams/TeamFinder';
+import { TeamPowers } from '../components/teams/TeamPowers';
+
+export function TeamScreen(): ReactElement {
+  const team = useAppSelector(selectTeam);
+  return (
+    <Screen scroll title={t('teams.title')}>
+      {team ? <ActiveTeam key={team.id} team={team} /> : <TeamFinder />}
+      <TeamPowers />
+    </Screen>
+  );
+}
