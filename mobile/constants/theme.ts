@@ -85,6 +85,17 @@ export const DARK: Palette = {
 /** The palette's colours, without its `scheme`. */
 export type ColorName = Exclude<keyof Palette, 'scheme'>;
 
+/** The people drawn on the Welcome screen, the same in either mode. */
+export const ART = {
+  skin: ['#F6C7A0', '#9C6240'],
+  shade: ['#E5AB80', '#84502F'],
+  hair: ['#5A2A1B', '#1B1512'],
+  shirt: ['#FFD700', '#FFFFFF'],
+  wallTop: ['#FF9A76', '#5CC8FF'],
+  wallFoot: ['#E74C3C', '#0B72B5'],
+  ink: '#2A1610',
+} as const;
+
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { control: 8, card: 12, sheet: 20, round: 999 } as const;
 

@@ -6,6 +6,7 @@ import { RADIUS, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { serverUrl } from '../../services/server';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 interface AvatarProps {
   person: Pick<Person, 'displayName' | 'posterUrl'>;
@@ -39,7 +40,11 @@ export function Avatar({
         allowFontScaling={false}
         style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
       >
-        {initial.toUpperCase()}
+        {initial ? (
+          initial.toUpperCase()
+        ) : (
+          <Icon name='user' size={size * 0.5} color='onFill' />
+        )}
       </AppText>
       {person.posterUrl && (
         // Kept off the disk, so that nothing of other members outlives a sign-out.

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -15,6 +15,8 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
+  /** A control in front of the input. */
+  before?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -23,6 +25,7 @@ export function TextField({
   label,
   hint,
   error,
+  before,
   containerStyle,
   style,
   ...props
@@ -33,23 +36,26 @@ export function TextField({
       <AppText variant='label' color='quiet' aria-hidden>
         {label}
       </AppText>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.quiet}
-        keyboardAppearance={colors.scheme}
-        maxFontSizeMultiplier={2}
-        {...props}
-        style={[
-          styles.input,
-          props.multiline && styles.multiline,
-          {
-            color: props.readOnly ? colors.quiet : colors.text,
-            backgroundColor: colors.surface,
-            borderColor: error ? colors.redText : colors.line,
-          },
-          style,
-        ]}
-      />
+      <View style={styles.row}>
+        {before}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.quiet}
+          keyboardAppearance={colors.scheme}
+          maxFontSizeMultiplier={2}
+          {...props}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            {
+              color: props.readOnly ? colors.quiet : colors.text,
+              backgroundColor: colors.surface,
+              borderColor: error ? colors.redText : colors.line,
+            },
+            style,
+          ]}
+        />
+      </View>
       {!!error && (
         <AppText variant='detail' color='redText' role='alert'>
           {error}
@@ -66,7 +72,10 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  row: { flexDirection: 'row', gap: SPACE.sm },
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: 48,
     padding: SPACE.md,
     borderWidth: 1,

@@ -1,6 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useAppSelector } from '../../store/hooks';
+import { selectMe } from '../../store/session';
+import { TermsView } from '../components/account/TermsView';
 import { AlwaysDark } from '../components/AlwaysDark';
 import type { RouteName, ScreenEntry } from './types';
 
@@ -13,13 +16,21 @@ export function RouteFrame({
   entry,
   children,
 }: PropsWithChildren<RouteFrameProps>): ReactElement {
+  const navigation = useNavigation();
   const focused = useIsFocused();
+  const askTerms = useAppSelector(
+    state => entry.needsTerms && selectMe(state)?.termsAccepted === false
+  );
+  const dark = entry.dark && !askTerms;
+  const screen = askTerms ? (
+    <TermsView onDecline={navigation.goBack} />
+  ) : (
+    children
+  );
   return (
     <>
-      {focused && (
-        <StatusBar style={entry.dark || entry.sheet ? 'light' : 'auto'} />
-      )}
-      {entry.dark ? <AlwaysDark>{children}</AlwaysDark> : children}
+      {focused && <StatusBar style={dark || entry.sheet ? 'light' : 'auto'} />}
+      {dark ? <AlwaysDark>{screen}</AlwaysDark> : screen}
     </>
   );
 }

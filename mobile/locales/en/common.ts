@@ -15,5 +15,10 @@ export const common = {
   noConnection: 'No connection',
   offlineHint: 'This will load as soon as you are back online.',
   failed: "That didn't load",
+  text: {
+    tooShort: 'Use at least %{min} characters.',
+    tooLong: 'Use at most %{max} characters.',
+    unreadable: "This has characters that can't be shown.",
+  },
   withCount: '%{label}, %{count} new',
 };

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { Linking, View } from 'react-native';
+import { useMe } from '../../../hooks/useMe';
+import { useToast } from '../../../hooks/useToast';
+import { t } from '../../../locales';
+import { useChangeProfileMutation } from '../../../services/api/account';
+import { serverUrl } from '../../../services/server';
+import { AppText } from '../AppText';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Screen } from '../Screen';
+
+const RULES = [
+  ['adults', 'id-card-o'],
+  ['yourself', 'smile-o'],
+  ['decent', 'heart-o'],
+  ['report', 'flag-o'],
+] as const;
+
+const PAGES = [
+  ['termsLink', '/legal/terms'],
+  ['privacyLink', '/legal/privacy'],
+  ['childSafetyLink', '/legal/child-safety'],
+] as const;
+
+export function TermsView({ onDecline }: { onDecline(): void }): ReactElement {
+  const toast = useToast();
+  const { termsAccepted } = useMe();
+  const [change, { isLoading }] = useChangeProfileMutation();
+  const agree = (): void =>
+    void change({ acceptTerms: true }).unwrap().catch(toast.error);
+  return (
+    <Screen
+      scroll
+      title={t('account.terms.title')}
+      footer={
+        termsAccepted ? (
+          <Banner icon='check-circle' text={t('account.terms.agreed')} />
+        ) : (
+          <>
+            <Button
+              label={t('account.terms.agree')}
+              busy={isLoading}
+              onPress={agree}
+            />
+            <Button
+              variant='plain'
+              label={t('common.notNow')}
+              onPress={onDecline}
+            />
+          </>
+        )
+      }
+    >
+      <AppText color='quiet' center>
+        {t('account.terms.lead')}
+      </AppText>
+      <Card flush>
+        {RULES.map(([rule, icon]) => (
+          <ListRow
+            key={rule}
+            icon={icon}
+            title={t(`account.terms.${rule}.title`)}
+            detail={t(`account.terms.${rule}.detail`)}
+          />
+        ))}
+      </Card>
+      <View>
+        {PAGES.map(([name, path]) => (
+          <ListRow
+            key={name}
+            role='link'
+            title={t(`account.terms.${name}`)}
+            right={<Icon name='external-link' size={16} color='accentText' />}
+            onPress={() => Linking.openURL(serverUrl(path)).catch(toast.error)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
