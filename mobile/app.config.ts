@@ -11,6 +11,10 @@ const config: ExpoConfig = {
   extra: {
     serverUrl: process.env.SERVER_URL,
     pairingSecret: process.env.PAIRING_SECRET,
+    bugsnag: {
+      apiKey: process.env.BUGSNAG_API_KEY,
+      endpoint: process.env.BUGSNAG_ENDPOINT,
+    },
   },
 };
 

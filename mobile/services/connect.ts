@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { AppState, Platform } from 'react-native';
 import type { AppStore } from '../store';
 import {
@@ -12,7 +11,7 @@ import { refreshMe } from '../store/sessionActions';
 import { backoffMs } from '../utils/backoff';
 import { accountApi } from './api/account';
 import { api, TAGS } from './api/base';
-import { PAIRING_HEADERS, serverUrl } from './server';
+import { NetInfo } from './netInfo';
 import { socket } from './socket';
 import type { Transport } from './socket/transport';
 
@@ -65,11 +64,6 @@ export function connect(store: AppStore, transport: Transport): () => void {
     refetchAll();
   });
 
-  NetInfo.configure({
-    reachabilityUrl: serverUrl('/health'),
-    reachabilityHeaders: PAIRING_HEADERS,
-    reachabilityTest: async response => response.ok,
-  });
   const stopHints = NetInfo.addEventListener(probe);
 
   const appState = AppState.addEventListener('change', state => {
