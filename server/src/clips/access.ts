@@ -13,7 +13,7 @@ interface Facts {
   viewer: Member;
   ownerHidden: boolean;
   ownerVisible: boolean;
-  /** The viewer received this clip in a Knock, or is the partner it names. */
+  /** The viewer received this clip in a Knock that still stands, or is the partner it names. */
   inKnock: boolean;
   evidence: boolean;
 }
@@ -46,7 +46,9 @@ export async function watchableClip(
       ownerVisible: sql<boolean>`${visibleTo(viewerId, clips.ownerId, now)}`,
       inKnock: sql<boolean>`exists (select from ${knocks} as k
         where k.clip_id = ${clips.id} and k.delivered_at is not null
-          and k.status <> 'expired' and ${viewers.id} in (k.to_user_id, k.partner_id))`,
+          and k.status in ('sent', 'accepted') and k.expires_at > ${now.toISOString()}
+          and (k.to_user_id = ${viewerId}
+            or (k.partner_id = ${viewerId} and k.team_id is not null)))`,
       evidence: sql<boolean>`${isEvidence}`,
     })
     .from(clips)

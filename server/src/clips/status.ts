@@ -7,8 +7,8 @@ import { clips, users, type ClipRow } from '../schema';
 
 // Every function here that takes a `Tx` needs the clip's owner locked.
 
-/** Outlasts the app's cache, so that a report sent late still finds its evidence. */
-const KEEP_REMOVED_MS = 2 * DAY_MS;
+/** A report that is sent late still finds its evidence. */
+const KEEP_REMOVED_MS = 7 * DAY_MS;
 export const KEEP_UNUSED_MS = DAY_MS;
 
 type ClipValues = typeof clips.$inferInsert;
