@@ -1,4 +1,46 @@
-import { likes, partnerships, sparks, teams } from '../src/schema';
+import { randomUUID } from 'node:crypto';
+import { handouts, likes, partnerships, sparks, teams } from '../src/schema';
+import { giveClip } from './clips';
+
+/** New members who may Like: each has a live Lounge clip, named by `clipId`. */
+export async function filmed(server, count, options?) {
+  const members = await server.members(count, options);
+  return Promise.all(
+    members.map(async member => ({
+      ...member,
+      clipId: await giveClip(server, member),
+    }))
+  );
+}
+
+/** Records that the Lounge handed `author`'s clip to `viewer`, with `partner` on it. */
+export async function handOut(server, viewer, author, partner?) {
+  const now = server.platform.clock.now();
+  const shown = { partnerId: partner?.id ?? null, day: now, handedAt: now };
+  await server.db
+    .insert(handouts)
+    .values({
+      viewerId: viewer.id,
+      clipId: author.clipId,
+      authorId: author.id,
+      ...shown,
+    })
+    .onConflictDoUpdate({
+      target: [handouts.viewerId, handouts.clipId],
+      set: shown,
+    });
+}
+
+/** Likes a clip that was handed out. */
+export function like(viewer, { clipId }, teamId?) {
+  return viewer.post('/v1/likes', { id: randomUUID(), clipId, teamId });
+}
+
+/** The ids of those with whom the member has a Spark, sorted. */
+export async function sparkedWith(member) {
+  const page = await member.get('/v1/sparks?limit=100');
+  return page.sparks.map(spark => spark.other.id).sort();
+}
 
 /** Makes two members Sparks without the Lounge. Answers with the Spark's id. */
 export async function makeSpark(server, a, b) {
