@@ -2,5 +2,6 @@
 export * from './errors';
 export * from './fields';
 export * from './limits';
+export * from './safety';
 export * from './terms';
 export type * from './wire';
