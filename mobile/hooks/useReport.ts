@@ -1,0 +1,119 @@
+import {
+  isStill,
+  REPORT_REASONS,
+  TEXT,
+  textLength,
+  textProblem,
+  type Person,
+  type ReportRequest,
+} from '@lvm/core';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { object, string, type InferType } from 'yup';
+import { t } from '../locales';
+import { useBlockMemberMutation } from '../services/api/safety';
+import { useAppDispatch } from '../store/hooks';
+import { enqueue } from '../store/outbox';
+import { errorCode, errorText } from '../utils/errors';
+import { haptics } from '../utils/haptics';
+import { newId } from '../utils/newId';
+import { useOnline } from './useOnline';
+import { useToast } from './useToast';
+
+const schema = object({
+  reason: string()
+    .oneOf(REPORT_REASONS)
+    .required(() => t('safety.report.reasonMissing')),
+  note: string()
+    .defined()
+    .test((note, { createError }) => {
+      const problem = textProblem(note, TEXT.note);
+      if (!problem) return true;
+      const sizes = { used: textLength(note), max: TEXT.note.max };
+      return createError({
+        message:
+          sizes.used > sizes.max
+            ? t('safety.report.noteTooLong', sizes)
+            : t('safety.report.noteUnreadable'),
+      });
+    }),
+});
+
+export type ReportFields = InferType<typeof schema>;
+
+export interface ReportContext extends Pick<
+  ReportRequest,
+  'contextType' | 'contextId'
+> {
+  /** In a room, a picture of each person's tile, by their id. */
+  stills?: Record<string, string | undefined>;
+}
+
+export interface Reporting {
+  control: Control<ReportFields>;
+  hasNote: boolean;
+  send(): void;
+  block(): void;
+  blocking: boolean;
+  blockError?: string;
+}
+
+export function useReport(
+  person: Person,
+  { contextType, contextId, stills }: ReportContext,
+  onDone: () => void
+): Reporting {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const online = useOnline();
+  // One id for the sheet, so that a double tap makes one report.
+  const [id] = useState(newId);
+  const [blockMember, { isLoading, error }] = useBlockMemberMutation();
+  const { control, handleSubmit } = useForm<ReportFields>({
+    resolver: yupResolver(schema),
+    defaultValues: { note: '' },
+    mode: 'onChange',
+  });
+  const note = useWatch({ control, name: 'note' });
+  const name = person.displayName;
+
+  function queue(fields: ReportFields): void {
+    onDone();
+    const still = stills?.[person.id];
+    const body = {
+      id,
+      targetUserId: person.id,
+      contextType,
+      contextId,
+      reason: fields.reason,
+      note: fields.note.trim() || undefined,
+      // A picture that the server would refuse must not cost the report.
+      still: still && isStill(still) ? still : undefined,
+    };
+    dispatch(enqueue({ kind: 'report', body }));
+    haptics.success();
+    toast.show(t(`safety.report.${online ? 'sent' : 'queued'}`, { name }));
+  }
+
+  async function block(): Promise<void> {
+    const result = await blockMember(person.id);
+    if (result.error) return haptics.error();
+    onDone();
+    haptics.success();
+    toast.show(t('safety.report.blocked', { name }));
+  }
+
+  return {
+    control,
+    hasNote: note.trim() !== '',
+    send: () => void handleSubmit(queue, haptics.error)(),
+    block: () => void block(),
+    blocking: isLoading,
+    blockError:
+      error &&
+      (errorCode(error) === 'OFFLINE'
+        ? t('safety.report.blockOffline')
+        : errorText(error)),
+  };
+}

@@ -1,0 +1,6 @@
+import { format } from 'date-fns';
+
+export const formatDate = (time: string): string => format(time, 'd MMM yyyy');
+
+export const formatDateTime = (time: string): string =>
+  format(time, 'd MMM yyyy, HH:mm');
