@@ -1,13 +1,19 @@
 import { SAFETY } from '@lvm/core';
-import { safetyRoutes, sparkRoutes } from '@lvm/core/wire';
+import { moderationRoutes, safetyRoutes, sparkRoutes } from '@lvm/core/wire';
 import type { Feature } from '../platform/feature';
 import { betweenMembers, block, unblock } from './block';
+import { deleteAccount } from './deleteAccount';
+import { decide, liftSuspension } from './moderate';
+import { purgeDue } from './purge';
 import { report } from './report';
+import { reinstateDue } from './suspend';
 import { unspark } from './unspark';
 
 const REPORT_LIMIT_BYTES = SAFETY.stillMaxChars + 64 * 1024;
 
 export function flowsFeature(): Feature {
+  let purging: Promise<void> | undefined;
+
   return {
     register({ route, platform }) {
       route(sparkRoutes.unspark, async ({ member, params }) => {
@@ -37,6 +43,28 @@ export function flowsFeature(): Feature {
           ),
         { bodyLimit: REPORT_LIMIT_BYTES }
       );
+
+      route(safetyRoutes.deleteAccount, ({ member }) =>
+        deleteAccount(platform, member.id)
+      );
+
+      route(moderationRoutes.decide, async ({ member, params, body }) => {
+        await decide(platform, member.id, params.id, body);
+        return {};
+      });
+
+      route(moderationRoutes.lift, async ({ member, params }) => {
+        await liftSuspension(platform, member.id, params.userId);
+        return {};
+      });
+    },
+    async sweep(platform) {
+      await reinstateDue(platform);
+      purging ??= purgeDue(platform).finally(() => (purging = undefined));
+      // A large purge must not hold up seats and Knocks. Only the local clock,
+      // which answers once due work is done, waits for it.
+      if (platform.config.local) await purging;
+      else platform.background(() => purging);
     },
   };
 }

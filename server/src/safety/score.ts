@@ -5,6 +5,7 @@ import {
   englishRecommendedTransformers,
   RegExpMatcher,
 } from 'obscenity';
+import { scoreStill } from '../clips';
 import type { Job } from '../platform/jobs';
 import { scopeOf, type Platform } from '../platform/platform';
 import { clips, evidence, reports } from '../schema';
@@ -46,6 +47,10 @@ export async function scoreReport(
     .leftJoin(clips, eq(clips.id, reports.evidenceClipId))
     .where(eq(evidence.reportId, reportId));
   if (!kept) return;
-  const score = kept.messages ? scoreExcerpt(kept.messages) : kept.clipScore;
+  const score = kept.still
+    ? await scoreStill(platform, Buffer.from(kept.still, 'base64'))
+    : kept.messages
+      ? scoreExcerpt(kept.messages)
+      : kept.clipScore;
   await db.update(reports).set({ score }).where(eq(reports.id, reportId));
 }

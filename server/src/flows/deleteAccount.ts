@@ -1,0 +1,52 @@
+import type { Me } from '@lvm/core';
+import { and, eq, ne } from 'drizzle-orm';
+import { revokeAllSessions } from '../auth/sessions';
+import { removeClip } from '../clips';
+import { cancelKnocks } from '../knocks/cancel';
+import { only } from '../platform/database';
+import type { Platform, Scope, Tx } from '../platform/platform';
+import { transact } from '../platform/transact';
+import { currentDuo } from '../profiles/duo';
+import { toMe } from '../profiles/me';
+import { removeFromRooms } from '../rooms';
+import { clips, users, type Member } from '../schema';
+import { endSparksOf, otherIn } from '../sparks';
+import { endTeamsOf } from '../teams';
+
+/** Ends everything at once. What a report may still need waits for the purge. */
+async function closeAccount(tx: Tx, id: string): Promise<Member> {
+  await endTeamsOf(tx, id);
+  for (const spark of await endSparksOf(tx, id)) {
+    await cancelKnocks(tx, spark.id);
+    tx.emit(otherIn(spark, id), 'person:hidden', { id });
+  }
+  await removeFromRooms(tx, id);
+  const shown = await tx.db
+    .select({ id: clips.id })
+    .from(clips)
+    .where(and(eq(clips.ownerId, id), ne(clips.status, 'removed')));
+  for (const clip of shown) await removeClip(tx, clip.id);
+  await revokeAllSessions(tx, id);
+  const rows = await tx.db
+    .update(users)
+    .set({
+      status: 'deleted',
+      deletedAt: tx.now,
+      role: 'member',
+      contact: null,
+      pushToken: null,
+      gender: null,
+      interest: null,
+    })
+    .where(eq(users.id, id))
+    .returning();
+  return only(rows);
+}
+
+export function deleteAccount(platform: Platform, id: string): Promise<Me> {
+  const withPartner = async (scope: Scope): Promise<string[]> =>
+    (await currentDuo(scope, id)).memberIds;
+  return transact(platform, withPartner, async tx =>
+    toMe(tx, await closeAccount(tx, tx.actor(id).id))
+  );
+}
