@@ -3,6 +3,7 @@ export {
   activeSparkWith,
   ofPair,
   otherIn,
+  sparkOf,
   touchSpark,
   type ActiveSpark,
 } from './active';
