@@ -1,4 +1,4 @@
-import { BlankScreen } from '../screens/BlankScreen';
+import { RecorderScreen } from '../screens/RecorderScreen';
 import type { FeatureScreens } from './types';
 
 export interface ClipsParams {
@@ -8,7 +8,7 @@ export interface ClipsParams {
 
 export const clipsScreens: FeatureScreens<ClipsParams> = {
   Recorder: {
-    component: BlankScreen,
+    component: RecorderScreen,
     link: 'record',
     dark: true,
     needsTerms: true,

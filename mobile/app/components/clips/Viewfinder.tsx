@@ -1,0 +1,66 @@
+import { Camera, CameraView } from 'expo-camera';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import { VIDEO_BITS_PER_SEC, type ViewfinderProps } from './viewfinderTypes';
+
+/** One after the other: a phone shows one permission dialog at a time. */
+async function askForBoth(): Promise<boolean> {
+  return (
+    (await Camera.requestCameraPermissionsAsync()).granted &&
+    (await Camera.requestMicrophonePermissionsAsync()).granted
+  );
+}
+
+export function Viewfinder({
+  ref,
+  facing,
+  onReady,
+  onProblem,
+}: ViewfinderProps): ReactElement | null {
+  const camera = useRef<CameraView>(null);
+  const [allowed, setAllowed] = useState(false);
+
+  useEffect(() => {
+    let mounted = true;
+    askForBoth().then(
+      granted => mounted && (granted ? setAllowed(true) : onProblem('refused')),
+      () => mounted && onProblem('unavailable')
+    );
+    return () => {
+      mounted = false;
+    };
+  }, [onProblem]);
+
+  useImperativeHandle(ref, () => ({
+    async record(maxDuration) {
+      // Without a codec iOS records HEVC and ignores the bit rate.
+      const video = await camera.current?.recordAsync({
+        maxDuration,
+        codec: 'avc1',
+      });
+      if (!video) throw new Error('The camera gave no recording');
+      return video.uri;
+    },
+    stop: () => camera.current?.stopRecording(),
+  }));
+
+  if (!allowed) return null;
+  return (
+    <CameraView
+      ref={camera}
+      mode='video'
+      facing={facing}
+      videoQuality='720p'
+      videoBitrate={VIDEO_BITS_PER_SEC}
+      onCameraReady={onReady}
+      onMountError={() => onProblem('unavailable')}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
