@@ -1,4 +1,5 @@
 import swagger from '@fastify/swagger';
+import { MINUTE_MS } from '@lvm/core';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -8,9 +9,11 @@ import {
 import { sendError } from './httpErrors';
 import { guardLocalMode } from './localGuard';
 import type { Platform } from './platform';
+import { sendSecurityHeaders } from './securityHeaders';
 import { serveWebBuild } from './webBuild';
 
 const JSON_LIMIT_BYTES = 64 * 1024;
+const SLOWEST_UPLOAD_MS = 10 * MINUTE_MS;
 // Players and a phone's browser send no headers; these carry nothing unsigned.
 const OPEN_TO_UNPAIRED = /^\/(media|legal)\//;
 
@@ -25,10 +28,36 @@ function allowEmptyJson(app: FastifyInstance): void {
   );
 }
 
+/** Only the route's pattern: an address may hold a media pass or a share link. */
+function logRequests(app: FastifyInstance, { config, log }: Platform): void {
+  app.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
+    const route = routeOptions.url;
+    const level = config.local || route === '/health' ? 'debug' : 'info';
+    const ms = Math.round(reply.elapsedTime);
+    log[level]({ method, route, status: reply.statusCode, ms }, 'Request');
+    done();
+  });
+}
+
+/** Lets calls that are under way finish, for at most `graceMs`. */
+export async function drainHttp(
+  app: FastifyInstance,
+  graceMs: number
+): Promise<void> {
+  const { server } = app;
+  const idle = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => server.closeAllConnections(), graceMs);
+  await app.close();
+  clearInterval(idle);
+  clearTimeout(deadline);
+}
+
 export async function createHttp(platform: Platform): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: JSON_LIMIT_BYTES,
-    forceCloseConnections: true,
+    trustProxy: platform.config.TRUST_PROXY ?? false,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    forceCloseConnections: 'idle',
     frameworkErrors: (error, _, reply) => sendError(platform, reply, error),
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -37,6 +66,8 @@ export async function createHttp(platform: Platform): Promise<FastifyInstance> {
     sendError(platform, reply, error)
   );
   allowEmptyJson(app);
+  await sendSecurityHeaders(app, platform.config);
+  logRequests(app, platform);
 
   app.addHook('onRequest', async ({ headers, socket, routeOptions }) => {
     if (OPEN_TO_UNPAIRED.test(routeOptions.url ?? '')) return;

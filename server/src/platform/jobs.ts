@@ -18,14 +18,17 @@ export interface Job<Data extends object> {
 export type JobHandler<Data> = (data: Data, lastTry: boolean) => Promise<void>;
 
 const MAINTENANCE_SEC = 15;
+/** A job's data names members, so even a failed one is not kept for long. */
+const KEEP_FAILED_SEC = 3600;
 const STOP_TIMEOUT_MS = 10_000;
 
 export class Jobs {
   readonly #boss: PgBoss;
   readonly #workerIds = new Map<string, string[]>();
+  #stopping?: Promise<void>;
 
   constructor(
-    db: Connection,
+    private readonly db: Connection,
     private readonly realtime: Realtime,
     private readonly log: Logger,
     private readonly runsJobs: boolean
@@ -34,6 +37,8 @@ export class Jobs {
       db: { executeSql: db.executeSql },
       schedule: false,
       maintenanceIntervalSeconds: MAINTENANCE_SEC,
+      archiveCompletedAfterSeconds: KEEP_FAILED_SEC,
+      deleteAfterSeconds: KEEP_FAILED_SEC,
     });
     this.#boss.on('error', err => log.warn({ err }, 'The job queue failed'));
     realtime.onAnnounced('job:ready', ({ name }) => this.#wake(name));
@@ -44,7 +49,8 @@ export class Jobs {
   }
 
   stop(): Promise<void> {
-    return this.#boss.stop({ timeout: STOP_TIMEOUT_MS });
+    this.#stopping ??= this.#boss.stop({ timeout: STOP_TIMEOUT_MS });
+    return this.#stopping;
   }
 
   /** Declares the job and, on a node that runs jobs, starts its workers. */
@@ -52,14 +58,15 @@ export class Jobs {
     job: Job<Data>,
     handler: JobHandler<Data>
   ): Promise<void> {
-    await this.#boss.createQueue(job.name);
+    await this.#createQueue(job.name);
     if (!this.runsJobs) return;
     const run = async (
       batch: PgBoss.JobWithMetadata<Data>[]
     ): Promise<void> => {
       try {
-        for (const { data, retryCount } of batch) {
+        for (const { id, data, retryCount } of batch) {
           await handler(data, retryCount >= job.retries);
+          await this.#boss.deleteJob(job.name, id);
         }
       } catch (err) {
         this.log.warn({ err, job: job.name }, 'A job failed');
@@ -92,6 +99,26 @@ export class Jobs {
 
   announce({ name }: { name: string }): void {
     this.realtime.announce('job:ready', { name });
+  }
+
+  /** How many jobs of each kind wait for a worker, on all nodes together. */
+  async backlog(): Promise<{ name: string; waiting: number }[]> {
+    const queues = await this.#boss.getQueues();
+    return Promise.all(
+      queues.map(async ({ name }) => ({
+        name,
+        waiting: await this.#boss.getQueueSize(name),
+      }))
+    );
+  }
+
+  /** Two nodes that create a queue at once deadlock, so they take turns. */
+  async #createQueue(name: string): Promise<void> {
+    await this.db.executeSql(
+      `with turn as materialized (select pg_advisory_xact_lock(hashtext('queues')))
+       select pgboss.create_queue($1, '{"policy": "standard"}') from turn`,
+      [name]
+    );
   }
 
   #wake(name: string): void {

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { Logger } from 'pino';
+import { CatchUp } from './catchUp';
 import { Clock } from './clock';
 import type { Config } from './config';
 import type { Database } from './database';
@@ -14,10 +15,15 @@ import { openPostgres } from './postgres';
 import { Realtime } from './realtime';
 import { openRedis } from './redis';
 
-function openDatabase(config: Config, log: Logger): Promise<Database> {
+function openDatabase(
+  config: Config,
+  log: Logger,
+  onInterrupted: () => void
+): Promise<Database> {
   const url = config.DATABASE_URL;
   if (url === 'memory:') return openEmbedded(undefined, log);
-  if (url) return openPostgres(url, log);
+  const connections = config.DATABASE_CONNECTIONS;
+  if (url) return openPostgres({ url, connections, log, onInterrupted });
   return openEmbedded(join(config.DATA_DIR, 'database'), log);
 }
 
@@ -27,16 +33,19 @@ export async function openPlatform(
 ): Promise<Platform> {
   const log = openLog(config);
   const clock = new Clock();
-  const database = await openDatabase(config, log);
-  await claimForMode(database.db, config).catch(async (error: unknown) => {
-    await database.close();
-    throw error;
-  });
-  const redis = config.REDIS_URL ? openRedis(config.REDIS_URL, log) : undefined;
+  const catchUp = new CatchUp(log);
+  const database = await openDatabase(config, log, catchUp.interrupted);
+  const redis = await claimForMode(database.db, config)
+    .then(() => openRedis(config, log, catchUp.interrupted))
+    .catch(async (error: unknown) => {
+      await database.close();
+      throw error;
+    });
   const realtime = new Realtime(redis);
   const files = openFiles(config);
   const jobs = new Jobs(database, realtime, log, config.RUN_JOBS);
   await jobs.start();
+  await catchUp.start({ database, realtime, redis });
   const running = new Set<Promise<unknown>>();
 
   return {
@@ -61,6 +70,8 @@ export async function openPlatform(
       await jobs.stop();
       while (running.size > 0) await Promise.all(running);
       files.close();
+      await catchUp.stop();
+      await realtime.io.sockets.adapter.close();
       redis?.disconnect();
       await database.close();
     },

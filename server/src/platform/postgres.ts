@@ -2,11 +2,20 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { unusable } from './config';
 import type { Connection, Database } from './database';
 import { packagePath } from './paths';
 
-const POOL_SIZE = 20;
 const CONNECT_TIMEOUT_MS = 10_000;
+/** A node that hangs must not keep members locked. */
+const ABANDONED_TRANSACTION_MS = 60_000;
+
+export interface PostgresOptions {
+  url: string;
+  connections: number;
+  log: Logger;
+  onInterrupted(): void;
+}
 
 function connection(client: pg.Pool | pg.PoolClient): Connection {
   return {
@@ -28,20 +37,27 @@ async function migrateInTurn(pool: pg.Pool): Promise<void> {
   }
 }
 
-export async function openPostgres(
-  url: string,
-  log: Logger
-): Promise<Database> {
+export async function openPostgres({
+  url,
+  connections: max,
+  log,
+  onInterrupted,
+}: PostgresOptions): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
-    max: POOL_SIZE,
+    max,
+    keepAlive: true,
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
   const connections = new WeakMap<pg.PoolClient, Connection>();
   pool.on('error', err => log.warn({ err }, 'A database connection dropped'));
   // Without a listener, a connection that drops while lent out ends the process.
-  pool.on('connect', client => client.on('error', () => undefined));
-  await migrateInTurn(pool);
+  pool.on('connect', client => client.on('error', onInterrupted));
+  await migrateInTurn(pool).catch(async (cause: unknown) => {
+    await pool.end();
+    throw unusable('DATABASE_URL', cause);
+  });
 
   return {
     ...connection(pool),

@@ -1,10 +1,11 @@
 import { EventEmitter } from 'node:events';
 import type { ServerEventName, ServerEvents } from '@lvm/core';
 import { createAdapter } from '@socket.io/redis-streams-adapter';
-import type { Redis } from 'ioredis';
 import { Server } from 'socket.io';
+import type { SharedRedis } from './redis';
 
 const MAX_EVENT_BYTES = 128 * 1024;
+const SIGN_IN_TIMEOUT_MS = 15_000;
 // A dropped member should show as "Reconnecting" within seconds.
 const PING_INTERVAL_MS = 10_000;
 const PING_TIMEOUT_MS = 8000;
@@ -12,6 +13,8 @@ const PING_TIMEOUT_MS = 8000;
 /** What one node tells every node, itself included. */
 export interface Announcements {
   'job:ready': { name: string };
+  /** A node, Redis or the database was away, so events may have been lost. */
+  'events:lost': object;
   /** A room's seats, devices or blocks changed. */
   'room:changed': { roomId: string };
 }
@@ -25,11 +28,12 @@ export class Realtime {
   readonly #clustered: boolean;
   readonly #here = new EventEmitter();
 
-  constructor(redis?: Redis) {
+  constructor(redis?: SharedRedis) {
     this.#clustered = redis !== undefined;
     this.io = new Server({
       serveClient: false,
       maxHttpBufferSize: MAX_EVENT_BYTES,
+      connectTimeout: SIGN_IN_TIMEOUT_MS,
       pingInterval: PING_INTERVAL_MS,
       pingTimeout: PING_TIMEOUT_MS,
       ...(redis && { adapter: createAdapter(redis) }),
@@ -60,7 +64,12 @@ export class Realtime {
   async isOnline(memberId: string): Promise<boolean> {
     const channel = memberChannel(memberId);
     if (this.io.sockets.adapter.rooms.has(channel)) return true;
-    return (await this.io.in(channel).fetchSockets()).length > 0;
+    // When the other nodes cannot be asked, a push too many beats one too few.
+    const elsewhere = await this.io
+      .in(channel)
+      .fetchSockets()
+      .catch(() => []);
+    return elsewhere.length > 0;
   }
 
   /** Closes the sockets of a `memberChannel` or a `sessionChannel`. */

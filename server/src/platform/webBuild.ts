@@ -1,9 +1,12 @@
+import { basename } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { packagePath } from './paths';
 import { notFound } from './refusal';
 
 const NOT_A_SCREEN = /^\/(v1|local|media|legal|_expo|assets)\//;
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+const FOR_GOOD = 'public, max-age=31536000, immutable';
 
 /** Serves the app's web build, with every screen's address leading into it. */
 export async function serveWebBuild(app: FastifyInstance): Promise<void> {
@@ -11,6 +14,11 @@ export async function serveWebBuild(app: FastifyInstance): Promise<void> {
     root: packagePath('dist/web'),
     preCompressed: true,
     schemaHide: true,
+    cacheControl: false,
+    setHeaders(response, path) {
+      const lasting = HASHED_NAME.test(basename(path));
+      response.setHeader('cache-control', lasting ? FOR_GOOD : 'no-cache');
+    },
   });
   app.setNotFoundHandler((request, reply) => {
     const wantsScreen =
