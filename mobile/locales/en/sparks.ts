@@ -15,7 +15,6 @@ export const sparks = {
     unsent: 'Not sent: %{body}',
     unread: { one: '1 unread', other: '%{count} unread' },
     asTeam: 'Team',
-    madeAsTeam: 'Made as a Team',
   },
   celebration: {
     title: { one: "It's a Spark!", other: '%{count} new Sparks!' },

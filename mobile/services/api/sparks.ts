@@ -46,13 +46,6 @@ export const sparksApi = api.injectEndpoints({
         body: { upTo },
       }),
     }),
-    blockSpark: build.mutation<unknown, string>({
-      query: userId => ({
-        url: '/v1/blocks',
-        method: 'POST',
-        body: { userId },
-      }),
-    }),
     unspark: build.mutation<unknown, string>({
       query: id => ({ url: `/v1/sparks/${id}`, method: 'DELETE' }),
     }),
@@ -65,6 +58,5 @@ export const {
   useNewestMessagesQuery,
   useOlderMessagesMutation,
   useMarkChatReadMutation,
-  useBlockSparkMutation,
   useUnsparkMutation,
 } = sparksApi;

@@ -4,10 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales';
-import {
-  useBlockSparkMutation,
-  useUnsparkMutation,
-} from '../../../services/api/sparks';
+import { useBlockMemberMutation } from '../../../services/api/safety';
+import { useUnsparkMutation } from '../../../services/api/sparks';
 import type { AppNavigation } from '../../navigation/types';
 import { ConfirmCall } from '../ConfirmCall';
 import { ListRow } from '../ListRow';
@@ -20,7 +18,7 @@ export function ChatMenu({ spark }: { spark: Spark }): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const [step, setStep] = useState<Step>('closed');
   const [unspark] = useUnsparkMutation();
-  const [block] = useBlockSparkMutation();
+  const [block] = useBlockMemberMutation();
   const { other } = spark;
   const name = other.displayName;
   const partner = useMe().team?.partner.id === other.id;

@@ -55,21 +55,8 @@ export function SparkRow({ spark, now, onPress }: SparkRowProps): ReactElement {
     .join('');
   const knocks = useKnockQuota(spark);
   const time = timeOrDay(spark.lastActivityAt, now);
-  const spoken = [
-    other.displayName,
-    asTeam && t('sparks.list.madeAsTeam'),
-    unread > 0 && t('sparks.list.unread', { count: unread }),
-    line,
-    time,
-    knocks.text,
-  ];
   return (
-    <Tappable
-      testID='spark-row'
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
+    <Tappable testID='spark-row' onPress={() => onPress()} style={styles.row}>
       <Avatar person={other} size={52} />
       <View style={styles.words}>
         <View style={styles.line}>
@@ -97,7 +84,14 @@ export function SparkRow({ spark, now, onPress }: SparkRowProps): ReactElement {
           >
             {line}
           </AppText>
-          <CountBadge count={unread} />
+          {unread > 0 && (
+            <View
+              role='img'
+              aria-label={t('sparks.list.unread', { count: unread })}
+            >
+              <CountBadge count={unread} />
+            </View>
+          )}
         </View>
         <View style={styles.line}>
           <Icon
