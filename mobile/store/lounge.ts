@@ -1,6 +1,8 @@
-import { createSlice } from '@reduxjs/toolkit';
 import { accountReducer } from './accountReducer';
+import { loungeSlice } from './loungeState';
+import './loungeFeed';
+import './loungeShelf';
 
-const slice = createSlice({ name: 'lounge', initialState: {}, reducers: {} });
-
-export const loungeReducer = accountReducer(slice, { persist: [] });
+export const loungeReducer = accountReducer(loungeSlice, {
+  persist: ['ahead', 'muted'],
+});

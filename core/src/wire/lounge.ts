@@ -37,7 +37,7 @@ export const LoungeQuery = z.object({
 });
 export type LoungeQuery = z.infer<typeof LoungeQuery>;
 
-/** The link is `/meet/<code>` on this server. Null when there is none. */
+/** The link is `/?share=<code>` on this server. Null when there is none. */
 export const ShareLink = z.object({ code: z.string().nullable() });
 export type ShareLink = z.infer<typeof ShareLink>;
 

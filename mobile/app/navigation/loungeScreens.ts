@@ -1,4 +1,4 @@
-import { BlankScreen } from '../screens/BlankScreen';
+import { LoungeScreen } from '../screens/LoungeScreen';
 import type { FeatureScreens } from './types';
 
 export interface LoungeParams {
@@ -6,5 +6,5 @@ export interface LoungeParams {
 }
 
 export const loungeScreens: FeatureScreens<LoungeParams> = {
-  Lounge: { component: BlankScreen, link: '', dark: true },
+  Lounge: { component: LoungeScreen, link: '', dark: true },
 };
