@@ -39,7 +39,6 @@ export function BirthDateScreen({
             error={undefined}
             autoFocus={name === 'day'}
             inputMode='numeric'
-            autoComplete={`birthdate-${name}`}
             onSubmitEditing={() => (next ? form.setFocus(next) : submit())}
             containerStyle={{ flex }}
           />

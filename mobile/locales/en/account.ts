@@ -15,7 +15,7 @@ export const account = {
   },
   country: {
     title: 'Country',
-    chosen: 'Country: %{name}, %{dial}',
+    chosen: 'Country: %{name}, %{code} %{dial}',
     search: 'Search by name or code',
     none: 'No country matches that.',
   },
