@@ -33,8 +33,7 @@ export function textProblem(text: string, rule: TextRule): TextProblem | null {
   if (length < rule.min || (rule.min > 0 && INVISIBLE.test(text))) {
     return 'tooShort';
   }
-  if (length > rule.max) return 'tooLong';
-  return bytes > length * BYTES_PER_CHARACTER ? 'unreadable' : null;
+  return length > rule.max ? 'tooLong' : null;
 }
 
 /** Turns the digits of Arabic, Persian, Indic, Thai and full-width keypads into 0-9. */

@@ -5,11 +5,13 @@ import { Time, type Routes } from './common';
 export const Plan = z.enum(PLANS);
 export type Plan = z.infer<typeof Plan>;
 
-/** The first three are null for a member who has never subscribed. */
+/** All but `onSale` are null for a member who has never subscribed. */
 export const Subscription = z.object({
   plan: Plan.nullable(),
   status: z.enum(['active', 'canceled', 'past_due', 'expired']).nullable(),
   currentPeriodEnd: Time.nullable(),
+  /** The store's own name for it. */
+  providerRef: z.string().nullable(),
   onSale: z.boolean(),
 });
 export type Subscription = z.infer<typeof Subscription>;

@@ -1,0 +1,2 @@
+export type { Standing, Store } from './store';
+export { grantPlus } from './subscriptions';
