@@ -9,9 +9,10 @@ import {
 } from '../services/api/knocks';
 import { haptics } from '../utils/haptics';
 import { useMe } from './useMe';
+import { enterRoom } from './useRings';
 import { useToast } from './useToast';
 
-type Answer = 'accept' | 'acceptAsTeam' | 'decline' | 'join';
+export type Answer = 'accept' | 'acceptAsTeam' | 'decline' | 'join';
 
 export interface KnockAnswers {
   /** The answer that is on its way. */
@@ -34,8 +35,7 @@ export function useKnockAnswers(knock: Knock): KnockAnswers {
   function enter(room: Room): void {
     haptics.success();
     // The tap counts only while the member is still where they made it.
-    const live = navigation.isFocused();
-    navigation.navigate('Room', { roomId: room.id, live });
+    enterRoom(room.id, navigation.isFocused());
   }
 
   const calls: Record<Answer, () => Promise<unknown>> = {

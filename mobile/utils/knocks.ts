@@ -1,4 +1,10 @@
-import { HOUR_MS, MINUTE_MS, type Knock, type Person } from '@lvm/core';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  type Knock,
+  type Person,
+} from '@lvm/core';
 import { t } from '../locales';
 
 const pad = (value: number): string => String(value).padStart(2, '0');
@@ -7,6 +13,11 @@ const pad = (value: number): string => String(value).padStart(2, '0');
 export function hoursAndMinutes(ms: number): string {
   const minutes = Math.ceil(ms / MINUTE_MS);
   return `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
+}
+
+export function minutesAndSeconds(ms: number): string {
+  const seconds = Math.ceil(ms / SECOND_MS);
+  return `${Math.floor(seconds / 60)}:${pad(seconds % 60)}`;
 }
 
 /** Rounded down, so that it never promises more time than there is. */
@@ -19,11 +30,8 @@ export function timeLeft(knock: Knock, now: number): string {
       });
 }
 
-export function senderNames({ from, partner }: Knock): string {
-  const name = from.displayName;
-  return partner
-    ? t('knocks.bothNames', { name, partner: partner.displayName })
-    : name;
+export function sendersOf({ from, partner }: Knock): Person[] {
+  return partner ? [from, partner] : [from];
 }
 
 export type KnockState =

@@ -1,4 +1,6 @@
-import { BlankScreen } from '../screens/BlankScreen';
+import { KnockRecorderScreen } from '../screens/KnockRecorderScreen';
+import { KnocksScreen } from '../screens/KnocksScreen';
+import { KnockWaitingScreen } from '../screens/KnockWaitingScreen';
 import type { FeatureScreens } from './types';
 
 export interface KnocksParams {
@@ -9,7 +11,11 @@ export interface KnocksParams {
 }
 
 export const knocksScreens: FeatureScreens<KnocksParams> = {
-  KnockRecorder: { component: BlankScreen, dark: true, needsTerms: true },
-  KnockWaiting: { component: BlankScreen, dark: true },
-  Knocks: { component: BlankScreen, link: 'knocks' },
+  KnockRecorder: {
+    component: KnockRecorderScreen,
+    dark: true,
+    needsTerms: true,
+  },
+  KnockWaiting: { component: KnockWaitingScreen, dark: true },
+  Knocks: { component: KnocksScreen, link: 'knocks' },
 };

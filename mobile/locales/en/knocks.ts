@@ -1,8 +1,6 @@
 export const knocks = {
   knock: 'Knock Knock',
   arrived: 'Knock Knock from %{name}',
-  bothNames: '%{name} & %{partner}',
-  team: 'Team',
   join: 'Join',
   joinWith: 'Join Spark Time with %{name}',
   quota: {
@@ -14,7 +12,6 @@ export const knocks = {
     next: 'Next Knock Knock in %{time}',
     plus: 'Plus',
     plusLabel: 'Get %{count} Knock Knocks a day with Plus',
-    usedTitle: "That's all for today",
   },
   timeLeft: {
     hours: '%{count} h left',
@@ -40,26 +37,46 @@ export const knocks = {
     title: 'Knock Knock for %{name}',
     send: 'Send',
     sendAsTeam: 'Send as Team',
+    asTeam: 'As a Team with %{name}',
+    gone: 'This Spark has ended',
   },
   waiting: {
     title: 'Waiting for an answer',
+    screening: 'Knocking for %{name}…',
+    delivered: '%{name} has your Knock Knock',
     consent:
-      'If %{name} accepts while you wait here, you go live with camera and microphone.',
-    countdown: 'Ready for %{time}',
+      'If they accept while you wait here, you go live with camera and microphone.',
+    countdown: 'Only you see this · %{time}',
     resting:
-      "Your camera is off. If %{name} accepts, you'll come in with camera and microphone off.",
+      'Your camera is off. If they accept, you come in unseen and muted until you go live.',
     keepWaiting: 'Wait with camera on',
     leave: 'Back to chat',
-    reviewTitle: 'Your clip is being checked',
-    review: '%{name} gets it as soon as a moderator has approved it.',
-    removedTitle: 'Your clip was removed',
-    removed: "It broke the community's rules, so it can't be watched.",
-    acceptedTitle: '%{name} accepted',
-    accepted: 'Spark Time is on.',
-    declinedTitle: 'Not this time',
-    declined: "%{name} can't go live right now. You can still chat.",
-    expiredTitle: 'No answer',
-    expired: 'This Knock Knock has expired. You can still chat.',
+  },
+  outcome: {
+    review: {
+      title: 'Your clip is being checked',
+      hint: '%{name} gets it as soon as a moderator has approved it.',
+    },
+    removed: {
+      title: 'Your clip was removed',
+      hint: "A moderator found that it breaks the terms, so it can't be watched.",
+    },
+    joinable: {
+      title: '%{name} accepted',
+      hint: 'Join turns on your camera and microphone.',
+    },
+    accepted: {
+      title: 'Spark Time is over',
+      hint: 'Keep talking with %{name} in your chat.',
+    },
+    declined: {
+      title: 'Not this time',
+      hint: '%{name} declined. You can still chat.',
+    },
+    expired: {
+      title: 'No answer',
+      hint: 'This Knock Knock has expired.',
+    },
   },
   inbox: {
     title: 'Knock Knocks',
@@ -73,6 +90,7 @@ export const knocks = {
     acceptAsTeam: 'Accept as Team',
     decline: 'Decline',
     goesLive: 'Accepting turns on your camera and microphone.',
-    joinHint: 'Accepted · %{timeLeft} to meet',
+    asTeam: 'As a Team · %{left}',
+    joinHint: 'Accepted · %{left} to meet',
   },
 };

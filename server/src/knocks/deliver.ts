@@ -36,7 +36,7 @@ export async function deliverKnockOf(tx: Tx, clipId: string): Promise<void> {
   notify(tx, toUserId, {
     topic: 'knocks',
     title: 'Knock Knock',
-    body: `From ${names.join(' & ')}`,
+    body: `From ${names.join(' and ')}`,
     target: { screen: 'knocks' },
   });
 }

@@ -1,4 +1,5 @@
 import { inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { purgeClips } from '../clips';
 import { scopeOf, type Platform, type Tx } from '../platform/platform';
 import { transact } from '../platform/transact';
 import { knocks } from '../schema';
@@ -32,5 +33,20 @@ function ranOut(now: Date): SQL {
 export async function sweepKnocks(platform: Platform): Promise<void> {
   await settle(platform, ranOut, (tx, these) =>
     changeKnocks(tx, [these], { status: 'expired' })
+  );
+  await settle(
+    platform,
+    now => lte(knocks.purgeAt, now),
+    async (tx, these) => {
+      const purged = await tx.db
+        .update(knocks)
+        .set({ purgeAt: null })
+        .where(these)
+        .returning();
+      await purgeClips(
+        tx,
+        purged.map(knock => knock.clipId)
+      );
+    }
   );
 }

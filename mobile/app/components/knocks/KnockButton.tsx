@@ -1,4 +1,4 @@
-import { PLUS, type Spark } from '@lvm/core';
+import type { Spark } from '@lvm/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { useKnockQuota } from '../../../hooks/useKnockQuota';
 import { t } from '../../../locales';
 import type { AppNavigation } from '../../navigation/types';
 import { Button } from '../Button';
+import { PlusOffer } from './PlusOffer';
 
 interface KnockButtonProps {
   spark: Pick<Spark, 'id' | 'knocksLeft'>;
@@ -29,23 +30,12 @@ export function KnockButton({ spark }: KnockButtonProps): ReactElement {
         }
         style={styles.knock}
       />
-      {offerPlus && (
-        <Button
-          compact
-          tone='gold'
-          icon='star'
-          label={t('knocks.quota.plus')}
-          accessibilityLabel={t('knocks.quota.plusLabel', {
-            count: PLUS.knocksPerSpark,
-          })}
-          onPress={() => navigation.navigate('Plus')}
-        />
-      )}
+      {offerPlus && <PlusOffer />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.sm },
-  knock: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  knock: { flexGrow: 1, flexShrink: 1 },
 });

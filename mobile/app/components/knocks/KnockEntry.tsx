@@ -8,7 +8,8 @@ import { KNOCK_TICK_MS } from '../../../hooks/useKnocks';
 import { useMe } from '../../../hooks/useMe';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { t } from '../../../locales';
-import { senderNames, stateOf, timeLeft } from '../../../utils/knocks';
+import { sendersOf, stateOf, timeLeft } from '../../../utils/knocks';
+import { namesOf } from '../../../utils/names';
 import type { AppNavigation } from '../../navigation/types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -17,7 +18,8 @@ import { Icon } from '../Icon';
 import { JoinKnockButton } from './JoinKnockButton';
 
 function headline(knock: Knock, mine: boolean): string {
-  if (!mine) return t('knocks.entry.received', { name: senderNames(knock) });
+  if (!mine)
+    return t('knocks.entry.received', { name: namesOf(sendersOf(knock)) });
   return knock.partner
     ? t('knocks.entry.sentAsTeam', { partner: knock.partner.displayName })
     : t('knocks.entry.sent');
