@@ -1,0 +1,52 @@
+import {
+  readConfig,
+  settingsError,
+  type Environment,
+} from '../platform/config';
+import { productionProblems } from './production';
+
+/** Longer than calls and jobs are given to finish. */
+const STOP_DEADLINE_MS = 25_000;
+
+function explainListenFailure(
+  error: NodeJS.ErrnoException & { port?: number }
+): never {
+  if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo')
+    throw error;
+  throw new Error(
+    error.code === 'EADDRINUSE'
+      ? `Port ${error.port} is in use. Stop what is using it, or set PORT to another.`
+      : `HOST and PORT cannot be used: ${error.message}`
+  );
+}
+
+/** Runs the server until the process is told to stop. */
+export async function serve(env: Environment): Promise<void> {
+  const config = readConfig(env);
+  const problems = config.local ? [] : productionProblems(config, env);
+  if (problems.length > 0) throw settingsError(problems);
+  if (config.local) console.log('Starting in local mode...');
+
+  const { startServer } = await import('../server');
+  const { url, platform, close } =
+    await startServer(config).catch(explainListenFailure);
+  const { log } = platform;
+  // Not `once`: under npm, Ctrl-C arrives twice.
+  const told = new Promise(resolve =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve)
+  );
+  process.on('unhandledRejection', err =>
+    log.error({ err }, 'Work failed unseen')
+  );
+  const ready = `Live Video Meeting is ready at ${url}`;
+  if (config.local) console.log(ready);
+  else log.info(ready);
+
+  await told;
+  log.info('Stopping');
+  setTimeout(() => {
+    log.error('Stopping took too long');
+    process.exit(1);
+  }, STOP_DEADLINE_MS).unref();
+  await close();
+}
