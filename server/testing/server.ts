@@ -22,7 +22,10 @@ export async function startTestServer(options = {}) {
     LOG_LEVEL: 'error',
     ...env,
   });
-  const { url, platform, close } = await startServer(config, parts);
+  const { url, platform, close } = await startServer(config, {
+    warmScreening: false,
+    ...parts,
+  });
   const anyone = apiClient(url);
   const setClock = now =>
     anyone.post('/local/clock', { now: new Date(now).toISOString() });

@@ -10,7 +10,7 @@ export const Subscription = z.object({
   plan: Plan.nullable(),
   status: z.enum(['active', 'canceled', 'past_due', 'expired']).nullable(),
   currentPeriodEnd: Time.nullable(),
-  /** The store's own name for it. */
+  /** The store's own name for it; null for an operator's grant. */
   providerRef: z.string().nullable(),
   onSale: z.boolean(),
 });

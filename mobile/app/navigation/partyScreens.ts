@@ -1,4 +1,4 @@
-import { BlankScreen } from '../screens/BlankScreen';
+import { PartyScreen } from '../screens/PartyScreen';
 import type { FeatureScreens } from './types';
 
 export interface PartyParams {
@@ -6,5 +6,5 @@ export interface PartyParams {
 }
 
 export const partyScreens: FeatureScreens<PartyParams> = {
-  Party: { component: BlankScreen, link: 'party' },
+  Party: { component: PartyScreen, link: 'party' },
 };

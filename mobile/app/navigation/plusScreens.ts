@@ -1,4 +1,4 @@
-import { BlankScreen } from '../screens/BlankScreen';
+import { PlusScreen } from '../screens/PlusScreen';
 import type { FeatureScreens } from './types';
 
 export interface PlusParams {
@@ -6,5 +6,5 @@ export interface PlusParams {
 }
 
 export const plusScreens: FeatureScreens<PlusParams> = {
-  Plus: { component: BlankScreen, link: 'plus' },
+  Plus: { component: PlusScreen, link: 'plus' },
 };

@@ -5,7 +5,7 @@ import { scopeOf, type Platform } from '../platform/platform';
 import { transact } from '../platform/transact';
 import { subscriptions, type SubscriptionRow } from '../schema';
 import type { Standing, Store } from './store';
-import { GRANT_PREFIX, record } from './subscriptions';
+import { isGrant, record } from './subscriptions';
 
 const BATCH = 200;
 const RETRY_MS = 5 * MINUTE_MS;
@@ -37,7 +37,7 @@ export async function check(
 ): Promise<void> {
   const now = platform.clock.now();
   const standing =
-    store && !known.providerRef.startsWith(GRANT_PREFIX)
+    store && !isGrant(known)
       ? await store.refresh(known, now)
       : runOut(known, now);
   await transact(platform, [known.userId], tx =>

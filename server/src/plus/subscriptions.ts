@@ -79,12 +79,16 @@ export async function readSubscription(
     plan: row?.plan ?? null,
     status: lapsed ? 'expired' : (row?.status ?? null),
     currentPeriodEnd: row?.currentPeriodEnd.toISOString() ?? null,
-    providerRef: row?.providerRef ?? null,
+    providerRef: row && !isGrant(row) ? row.providerRef : null,
     onSale,
   };
 }
 
-export const GRANT_PREFIX = 'grant:';
+const GRANT_PREFIX = 'grant:';
+
+export function isGrant({ providerRef }: Standing): boolean {
+  return providerRef.startsWith(GRANT_PREFIX);
+}
 
 /** An operator's gift of one period, after any Plus that is left. Answers with its end. */
 export function grantPlus(

@@ -1,0 +1,68 @@
+import type { Plan, Subscription } from '@lvm/core';
+import { useState } from 'react';
+import { t } from '../locales';
+import { billing } from '../services/billing';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { redeem, selectReceiptWaits } from '../store/plus';
+import { isTransient } from '../utils/errors';
+import { haptics } from '../utils/haptics';
+import { useToast } from './useToast';
+
+type Step = 'purchase' | 'restore' | 'manage';
+
+export interface PlusActions {
+  busy?: Step;
+  /** A receipt has not reached the server yet. */
+  waiting: boolean;
+  purchase(plan: Plan): void;
+  restore(): void;
+  manage(subscription: Subscription): void;
+}
+
+export function usePlus(): PlusActions {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const [busy, setBusy] = useState<Step>();
+  const receiptWaits = useAppSelector(selectReceiptWaits);
+
+  function run(step: Step, work: () => Promise<void>): void {
+    haptics.tap();
+    setBusy(step);
+    work()
+      .catch(toast.error)
+      .finally(() => setBusy(undefined));
+  }
+
+  async function send(receipt: string | null): Promise<boolean> {
+    if (receipt === null) return false;
+    const error = await dispatch(redeem(receipt));
+    if (error) throw error;
+    haptics.success();
+    return true;
+  }
+
+  async function restore(): Promise<void> {
+    const receipts = await billing.restore();
+    const errors = await Promise.all(receipts.map(r => dispatch(redeem(r))));
+    const unsent = errors.find(error => error && isTransient(error));
+    if (unsent) throw unsent;
+    // The device may also hold other accounts' receipts, which are refused.
+    const found = errors.some(error => !error);
+    toast.show(t(found ? 'plus.restored' : 'plus.nothingToRestore'));
+  }
+
+  return {
+    busy,
+    waiting: receiptWaits && !busy,
+    purchase: plan =>
+      run('purchase', async () => {
+        const bought = await send(await billing.purchase(plan));
+        if (bought) toast.show(t('plus.bought'));
+      }),
+    restore: () => run('restore', restore),
+    manage: subscription =>
+      run('manage', async () => {
+        await send(await billing.manage(subscription));
+      }),
+  };
+}
