@@ -1,16 +1,24 @@
 import type { LiveSlot, SendProfile } from '@lvm/core';
-import { isRtcp } from 'werift-rtp';
-import { Connection, type ConnectionEvents, type Send } from './connection';
+import {
+  GenericNack,
+  isRtcp,
+  PictureLossIndication,
+  RtcpSrPacket,
+  type RtcpPacket,
+} from 'werift-rtp';
+import { Connection, type ConnectionEvents } from './connection';
 import { Downlink } from './downlink';
 import type { Endpoint } from './endpoint';
 import { Outlet } from './outlet';
-import { rateLimit } from './packets';
+import { rateLimit, readRtcp, SSRC_AT } from './packets';
 import type { Answer, Kind, LinkAddress, Pass } from './protocol';
+import { slotSsrc, writeOffer } from './sdp';
 import { Allowance, OVERHEAD_BITRATE, sendProfile } from './sendRate';
 import { Source } from './source';
 
-const FIRST_SSRC = 1000;
 const CONNECT_WITHIN_MS = 20_000;
+/** The library keeps state for each sender that a member's RTCP names. */
+const MAX_RTCP_SENDERS = 32;
 
 interface Slot extends Record<Kind, Outlet> {
   number: number;
@@ -27,20 +35,25 @@ export class Link {
   readonly #openedAt = performance.now();
   /** The longest vacant comes first, so a slot changes hands as late as it can. */
   #slots: Slot[];
-  #sendToCamera: Send = () => undefined;
+  /** By SSRC. */
+  readonly #outlets = new Map<number, Outlet>();
+  readonly #rtcpSenders = new Set<number>();
 
   constructor(
     readonly address: LinkAddress,
     public pass: Pass,
     slots: number,
-    endpoint: Endpoint,
+    private readonly endpoint: Endpoint,
     private readonly events: ConnectionEvents
   ) {
     this.#downlink = new Downlink(slots);
-    this.#connection = new Connection(endpoint, events);
+    this.#connection = new Connection(endpoint, events, bytes =>
+      this.#receive(bytes)
+    );
+    const { send } = this.#connection;
     this.sources = {
-      audio: this.#source('audio'),
-      video: this.#source('video'),
+      audio: new Source('audio', send),
+      video: new Source('video', send),
     };
     this.#slots = Array.from({ length: slots }, (_, number) => ({
       number,
@@ -50,7 +63,8 @@ export class Link {
   }
 
   offer(): string {
-    return this.#connection.offer();
+    const credentials = this.#connection.open();
+    return writeOffer(credentials, this.endpoint, this.#slots.length);
   }
 
   accept(answer: Answer): void {
@@ -95,7 +109,7 @@ export class Link {
     const { audio, video } = this.sources;
     audio.report(now);
     video.report(now);
-    this.#sendToCamera(rateLimit(video.ssrc, maxBitrate + OVERHEAD_BITRATE));
+    this.#connection.send(rateLimit(video.ssrc, maxBitrate + OVERHEAD_BITRATE));
     this.#allowance.bitrate = maxBitrate;
     this.#allowance.refill(now);
     const offered = this.#slots.filter(slot => slot.occupant?.pass.video);
@@ -107,28 +121,44 @@ export class Link {
     this.#connection.close();
   }
 
-  #source(kind: Kind): Source {
-    const send = this.#connection.addInbound(kind, bytes => {
-      this.#charge(bytes);
-      if (isRtcp(bytes)) source.receiveRtcp(bytes);
-      else source.receive(bytes);
-    });
-    const source = new Source(kind, send);
-    if (kind === 'video') this.#sendToCamera = send;
-    return source;
-  }
-
   #outlet(kind: Kind, slot: number): Outlet {
-    const ssrc = FIRST_SSRC + 2 * slot + (kind === 'video' ? 1 : 0);
-    const send = this.#connection.addOutbound(kind, slot, ssrc, bytes => {
-      this.#charge(bytes);
-      outlet.receiveRtcp(bytes);
-    });
-    const outlet = new Outlet(ssrc, send, this.#downlink);
+    const ssrc = slotSsrc(kind, slot);
+    const outlet = new Outlet(ssrc, this.#connection.send, this.#downlink);
+    this.#outlets.set(ssrc, outlet);
     return outlet;
   }
 
-  #charge(bytes: Buffer): void {
+  #sourceOf(ssrc: number): Source | undefined {
+    const { audio, video } = this.sources;
+    if (ssrc === video.ssrc) return video;
+    return ssrc === audio.ssrc ? audio : undefined;
+  }
+
+  /** Throws on anything that a member's app would not send, which ends the link. */
+  #receive(bytes: Buffer): void {
     if (!this.#allowance.spend(bytes.length)) throw new Error('over its rate');
+    if (isRtcp(bytes)) {
+      const senders = this.#rtcpSenders.add(bytes.readUInt32BE(4));
+      if (senders.size > MAX_RTCP_SENDERS) throw new Error('too many senders');
+      return readRtcp(bytes).forEach(packet => this.#receiveRtcp(packet));
+    }
+    const source = this.#sourceOf(bytes.readUInt32BE(SSRC_AT));
+    if (!source) throw new Error('unexpected stream');
+    source.receive(bytes);
+  }
+
+  #receiveRtcp(packet: RtcpPacket): void {
+    if (packet instanceof RtcpSrPacket) {
+      this.#sourceOf(packet.ssrc)?.receiveReport(packet.senderInfo);
+    }
+    for (const report of 'reports' in packet ? packet.reports : []) {
+      this.#outlets.get(report.ssrc)?.timeRoundTrip(report);
+    }
+    const feedback = 'feedback' in packet && packet.feedback;
+    if (feedback instanceof GenericNack) {
+      this.#outlets.get(feedback.mediaSourceSsrc)?.resend(feedback.lost);
+    } else if (feedback instanceof PictureLossIndication) {
+      this.#outlets.get(feedback.mediaSsrc)?.askForKeyframe();
+    }
   }
 }

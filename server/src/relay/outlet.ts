@@ -1,6 +1,4 @@
 import {
-  GenericNack,
-  PictureLossIndication,
   RtcpSenderInfo,
   RtcpSrPacket,
   type RtcpReceiverInfo,
@@ -8,7 +6,6 @@ import {
 import type { Downlink } from './downlink';
 import {
   DELAY_UNITS_PER_MS,
-  readRtcp,
   SEQUENCE_AT,
   SSRC_AT,
   startsKeyframe,
@@ -81,19 +78,27 @@ export class Outlet implements Listener {
     this.send(new RtcpSrPacket({ ssrc: this.ssrc, senderInfo }).serialize());
   }
 
-  /** A compound packet reaches every track that any part of it names. */
-  receiveRtcp(compound: Buffer): void {
-    const source = this.#source;
-    if (!source || this.#first === undefined) return;
-    for (const packet of readRtcp(compound)) {
-      if ('reports' in packet) this.#timeRoundTrip(source, packet.reports);
-      if (!('feedback' in packet)) continue;
-      const { feedback } = packet;
-      if (feedback instanceof GenericNack) this.#resend(source, feedback);
-      if (feedback instanceof PictureLossIndication) {
-        if (feedback.mediaSsrc === this.ssrc) this.#askForKeyframe(source);
-      }
+  resend(sequences: number[]): void {
+    if (this.#first === undefined) return;
+    for (const sequence of sequences) {
+      const index = unwrap(sequence, this.#lastIndex) - this.#indexShift;
+      const packet = this.#source?.kept(index);
+      if (packet && this.downlink.allowResend()) this.forward(packet);
     }
+  }
+
+  askForKeyframe(): void {
+    const now = performance.now();
+    if (now - this.#keyframeAskedAt < KEYFRAME_EVERY_MS) return;
+    this.#keyframeAskedAt = now;
+    this.#source?.wantKeyframe();
+  }
+
+  timeRoundTrip({ lsr, dlsr }: RtcpReceiverInfo): void {
+    const sentAt = this.#source?.reportedAt(lsr);
+    if (sentAt === undefined) return;
+    this.downlink.roundTripMs =
+      performance.now() - sentAt - dlsr / DELAY_UNITS_PER_MS;
   }
 
   #begin(packet: Packet): number | undefined {
@@ -112,29 +117,5 @@ export class Outlet implements Listener {
       this.#timedBy = new WeakRef(source);
     }
     return packet.index;
-  }
-
-  #resend(source: Source, nack: GenericNack): void {
-    if (nack.mediaSourceSsrc !== this.ssrc) return;
-    for (const sequence of nack.lost) {
-      const index = unwrap(sequence, this.#lastIndex) - this.#indexShift;
-      const packet = source.kept(index);
-      if (packet && this.downlink.allowResend()) this.forward(packet);
-    }
-  }
-
-  #askForKeyframe(source: Source): void {
-    const now = performance.now();
-    if (now - this.#keyframeAskedAt < KEYFRAME_EVERY_MS) return;
-    this.#keyframeAskedAt = now;
-    source.wantKeyframe();
-  }
-
-  #timeRoundTrip(source: Source, reports: RtcpReceiverInfo[]): void {
-    const report = reports.find(({ ssrc }) => ssrc === this.ssrc);
-    const sentAt = report && source.reportedAt(report.lsr);
-    if (!report || sentAt === undefined) return;
-    this.downlink.roundTripMs =
-      performance.now() - sentAt - report.dlsr / DELAY_UNITS_PER_MS;
   }
 }

@@ -19,11 +19,14 @@ export interface Pass {
   hiddenFrom: string[];
 }
 
-/** All that is taken from a member's session description. */
-export interface Answer {
+export interface Credentials {
   iceUfrag: string;
   icePwd: string;
   fingerprint: string;
+}
+
+/** All that is taken from a member's session description. */
+export interface Answer extends Credentials {
   setup: 'active' | 'passive';
   ssrcs: Record<Kind, number>;
 }

@@ -1,14 +1,12 @@
-import { RtcpSrPacket, type RtcpSenderInfo } from 'werift-rtp';
+import type { RtcpSenderInfo } from 'werift-rtp';
 import {
   audioLevel,
   DELAY_UNITS_PER_MS,
   keyframeRequest,
-  readRtcp,
   receiverReport,
   reportStamp,
   resendRequest,
   SEQUENCE_AT,
-  SSRC_AT,
   TIMESTAMP_AT,
   unwrap,
 } from './packets';
@@ -63,11 +61,8 @@ export class Source {
 
   /** Throws on a packet that was not agreed on. */
   receive(bytes: Buffer): void {
-    if (
-      (bytes.readUInt8(1) & 0x7f) !== PAYLOAD_TYPE[this.kind] ||
-      bytes.readUInt32BE(SSRC_AT) !== this.ssrc
-    ) {
-      throw new Error('unexpected RTP');
+    if ((bytes.readUInt8(1) & 0x7f) !== PAYLOAD_TYPE[this.kind]) {
+      throw new Error('unexpected codec');
     }
     const sequence = bytes.readUInt16BE(SEQUENCE_AT);
     if (this.#highest < 0) this.#highest = 0xffff + sequence;
@@ -82,18 +77,11 @@ export class Source {
     for (const listener of this.listeners) listener.forward(packet);
   }
 
-  receiveRtcp(compound: Buffer): void {
-    for (const packet of readRtcp(compound)) {
-      if (!(packet instanceof RtcpSrPacket) || packet.ssrc !== this.ssrc) {
-        continue;
-      }
-      const stamp = reportStamp(packet.senderInfo.ntpTimestamp);
-      const older = this.#reports.slice(0, KEPT_REPORTS);
-      this.#reports = [{ stamp, at: performance.now() }, ...older];
-      for (const listener of this.listeners) {
-        listener.forwardReport(packet.senderInfo);
-      }
-    }
+  receiveReport(info: RtcpSenderInfo): void {
+    const stamp = reportStamp(info.ntpTimestamp);
+    const older = this.#reports.slice(0, KEPT_REPORTS);
+    this.#reports = [{ stamp, at: performance.now() }, ...older];
+    for (const listener of this.listeners) listener.forwardReport(info);
   }
 
   kept(index: number): Packet | undefined {
