@@ -5,6 +5,8 @@ const SCENES = ['sunset', 'balloon', 'city', 'orbit'];
 export const button = (page, name) =>
   page.getByRole('button', { name, exact: true });
 export const composer = page => page.getByRole('textbox', { name: 'Message' });
+export const likeButton = page => page.getByRole('button', { name: /^Like,/ });
+export const celebration = page => page.getByTestId('spark-celebration');
 export const rows = page =>
   page.getByTestId('spark-row').filter({ visible: true });
 /** Newest first, as the list is laid out from the bottom up. */

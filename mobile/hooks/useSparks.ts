@@ -1,4 +1,5 @@
 import type { Spark } from '@lvm/core';
+import { useState } from 'react';
 import {
   useSparkListInfiniteQuery,
   useSparkQuery,
@@ -55,13 +56,15 @@ export function useSpark(id: string): SparkResult {
   const listed = useAppSelector(state =>
     state.sparks.list.sparks?.find(spark => spark.id === id)
   );
-  const data = currentData ?? listed;
-  const closed = useAppSelector(
-    state =>
-      selectSparkEnded(state, id) ||
-      selectHiddenIds(state).some(hidden => hidden === data?.other.id)
+  // Kept, since a Spark leaves the list when it is hidden or moves off its pages.
+  const [lastListed, setLastListed] = useState(listed);
+  if (listed && listed !== lastListed) setLastListed(listed);
+  const data = currentData ?? (lastListed?.id === id ? lastListed : undefined);
+  const ended = useAppSelector(state => selectSparkEnded(state, id));
+  const hidden = useAppSelector(selectHiddenIds).some(
+    hiddenId => hiddenId === data?.other.id
   );
-  const gone =
-    closed || ['NOT_FOUND', 'INVALID_INPUT'].includes(errorCode(error));
+  const refused = ['NOT_FOUND', 'INVALID_INPUT'].includes(errorCode(error));
+  const gone = ended || hidden || refused;
   return { data: gone ? undefined : data, error, gone, refetch };
 }

@@ -6,6 +6,8 @@ import { useShownSparks } from '../../hooks/useCelebration';
 import { useSpark } from '../../hooks/useSparks';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../locales';
+import { useAppStore } from '../../store/hooks';
+import { sparkDropped } from '../../store/sparkList';
 import { AppText } from '../components/AppText';
 import { Avatar } from '../components/Avatar';
 import { ChatMenu } from '../components/chat/ChatMenu';
@@ -23,15 +25,18 @@ export function ChatScreen({
   const query = useSpark(sparkId);
   const { data: spark, gone } = query;
   const focused = useIsFocused();
+  const store = useAppStore();
   const toast = useToast();
   useShownSparks([{ id: sparkId }]);
 
   // Under the report sheet or a room, the Chat closes once it is back on top.
   useEffect(() => {
     if (!gone || !focused) return;
-    toast.show(t('sparks.chat.ended'));
+    // What a report or a block has just said matters more.
+    if (!store.getState().toast.current) toast.show(t('sparks.chat.ended'));
+    store.dispatch(sparkDropped(sparkId));
     navigation.popTo('Sparks');
-  }, [gone, focused, navigation, toast]);
+  }, [gone, focused, navigation, sparkId, store, toast]);
 
   const title = spark && (
     <>

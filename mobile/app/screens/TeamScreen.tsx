@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { t } from '../../locales';
 import { useAppSelector } from '../../store/hooks';
 import { selectTeam } from '../../store/teams';
+import { ShareLinkCard } from '../components/lounge/ShareLinkCard';
 import { Screen } from '../components/Screen';
 import { ActiveTeam } from '../components/teams/ActiveTeam';
 import { TeamFinder } from '../components/teams/TeamFinder';
@@ -13,6 +14,7 @@ export function TeamScreen(): ReactElement {
     <Screen scroll title={t('teams.title')}>
       {team ? <ActiveTeam key={team.id} team={team} /> : <TeamFinder />}
       <TeamPowers />
+      <ShareLinkCard />
     </Screen>
   );
 }

@@ -48,6 +48,7 @@ export function Composer({ sparkId, onSent }: ComposerProps): ReactElement {
               color: colors.text,
               backgroundColor: colors.surface,
               borderColor: colors.line,
+              outlineColor: colors.accent,
             },
           ]}
         />

@@ -5,16 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { t } from '../../../locales';
 import { useEndTeamMutation } from '../../../services/api/teams';
+import { errorText } from '../../../utils/errors';
 import type { AppNavigation } from '../../navigation/types';
 import { Button } from '../Button';
-import { ConfirmCall } from '../ConfirmCall';
+import { ConfirmDialog } from '../ConfirmDialog';
 import { TeamActivity } from './TeamActivity';
 import { TeamHero } from './TeamHero';
 
 export function ActiveTeam({ team }: { team: Team }): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const [leaving, setLeaving] = useState(false);
-  const [endTeam] = useEndTeamMutation();
+  const [endTeam, ending] = useEndTeamMutation();
   const name = team.partner.displayName;
   return (
     <>
@@ -38,15 +39,20 @@ export function ActiveTeam({ team }: { team: Team }): ReactElement {
         />
       </View>
       <TeamActivity team={team} />
-      {leaving && (
-        <ConfirmCall
-          title={t('teams.active.leaveTitle', { name })}
-          body={t('teams.active.leaveBody')}
-          confirmLabel={t('teams.active.leave')}
-          call={() => endTeam(team.id).unwrap()}
-          onClose={() => setLeaving(false)}
-        />
-      )}
+      <ConfirmDialog
+        destructive
+        visible={leaving}
+        title={t('teams.active.leaveTitle', { name })}
+        body={t('teams.active.leaveBody')}
+        error={ending.error && errorText(ending.error)}
+        confirmLabel={t('teams.active.leave')}
+        busy={ending.isLoading || ending.isSuccess}
+        onConfirm={() => void endTeam(team.id)}
+        onCancel={() => {
+          setLeaving(false);
+          ending.reset();
+        }}
+      />
     </>
   );
 }
