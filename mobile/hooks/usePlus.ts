@@ -33,12 +33,11 @@ export function usePlus(): PlusActions {
       .finally(() => setBusy(undefined));
   }
 
-  async function send(receipt: string | null): Promise<boolean> {
-    if (receipt === null) return false;
+  async function send(receipt: string | null): Promise<void> {
+    if (receipt === null) return;
     const error = await dispatch(redeem(receipt));
     if (error) throw error;
     haptics.success();
-    return true;
   }
 
   async function restore(): Promise<void> {
@@ -54,15 +53,9 @@ export function usePlus(): PlusActions {
   return {
     busy,
     waiting: receiptWaits && !busy,
-    purchase: plan =>
-      run('purchase', async () => {
-        const bought = await send(await billing.purchase(plan));
-        if (bought) toast.show(t('plus.bought'));
-      }),
+    purchase: plan => run('purchase', () => billing.purchase(plan).then(send)),
     restore: () => run('restore', restore),
     manage: subscription =>
-      run('manage', async () => {
-        await send(await billing.manage(subscription));
-      }),
+      run('manage', () => billing.manage(subscription).then(send)),
   };
 }

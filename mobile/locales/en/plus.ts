@@ -1,6 +1,6 @@
 export const plus = {
   title: 'Plus',
-  headline: 'More time, more chances',
+  headline: 'Get more with Plus',
   perks: {
     views: 'Unlimited Lounge',
     viewsDetail: 'Free is %{free} clips a day.',
@@ -18,7 +18,6 @@ export const plus = {
   every: { weekly: 'a week', monthly: 'a month', quarterly: 'every 3 months' },
   terms: 'Renews at %{price} %{every} until you cancel.',
   buy: 'Get Plus %{plan}',
-  bought: 'Welcome to Plus!',
   samplePrices: 'These are sample prices. Nothing is charged.',
   notOnSale: "Plus isn't on sale here.",
   status: {

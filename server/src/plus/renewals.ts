@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@lvm/core';
-import { inArray, lte } from 'drizzle-orm';
+import { eq, inArray, lte } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import { scopeOf, type Platform } from '../platform/platform';
 import { transact } from '../platform/transact';
@@ -40,7 +40,13 @@ export async function check(
     store && !isGrant(known)
       ? await store.refresh(known, now)
       : runOut(known, now);
-  await transact(platform, [known.userId], tx =>
-    record(tx, known.userId, standing)
-  );
+  await transact(platform, [known.userId], async tx => {
+    const [row] = await tx.db
+      .select()
+      .from(subscriptions)
+      .where(eq(subscriptions.id, known.id));
+    // A receipt that came in meanwhile is newer than this answer.
+    const untouched = row?.checkAt?.getTime() === known.checkAt?.getTime();
+    if (untouched) await record(tx, known.userId, standing);
+  });
 }
