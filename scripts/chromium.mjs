@@ -20,4 +20,5 @@ export const CHROMIUM_FLAGS = [
   '--use-fake-ui-for-media-stream',
   '--allow-loopback-in-peer-connection',
   '--disable-quic',
+  '--disable-features=WebRtcHideLocalIpsWithMdns',
 ];

@@ -25,11 +25,9 @@ export const sessionChannel = (id: string): string => `session:${id}`;
 /** Events to members' devices and between nodes. */
 export class Realtime {
   readonly io: Server;
-  readonly #clustered: boolean;
   readonly #here = new EventEmitter();
 
-  constructor(redis?: SharedRedis) {
-    this.#clustered = redis !== undefined;
+  constructor(private readonly redis?: SharedRedis) {
     this.io = new Server({
       serveClient: false,
       maxHttpBufferSize: MAX_EVENT_BYTES,
@@ -82,7 +80,8 @@ export class Realtime {
     payload: Announcements[Topic]
   ): void {
     this.#here.emit(topic, payload);
-    if (this.#clustered) this.io.serverSideEmit('announce', topic, payload);
+    if (this.redis?.status !== 'ready') return;
+    this.io.serverSideEmit('announce', topic, payload);
   }
 
   onAnnounced<Topic extends keyof Announcements>(
