@@ -1,12 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { t } from '../locales';
 import { api } from '../services/api/base';
 import { serverNow } from '../services/serverClock';
 import { accountReducer } from './accountReducer';
 import { serverEvent } from './events';
-import { selectHiddenIds } from './hidden';
 import { listenFor } from './listen';
-import { showToast } from './toast';
 import type { RootState } from '.';
 
 interface Consent {
@@ -31,24 +28,16 @@ const slice = createSlice({
 export const { consentGiven, consentEnded } = slice.actions;
 export const knocksReducer = accountReducer(slice, { persist: [] });
 
-export const selectConsent = (state: RootState): Consent | null =>
-  state.knocks.consent;
-
 /**
  * The Knock whose acceptance may turn on camera and microphone right now. The
  * deadline is checked here, since timers stand still while a device sleeps.
  */
 export function selectConsentingKnockId(state: RootState): string | null {
-  const consent = selectConsent(state);
+  const { consent } = state.knocks;
   return consent && serverNow() < consent.until ? consent.knockId : null;
 }
 
+// Delivery comes with this event too, so it alone keeps every list and count right.
 listenFor(serverEvent('knock:update'), (_change, { dispatch }) =>
   dispatch(api.util.invalidateTags(['Knocks', 'Sparks', 'Teams']))
 );
-
-listenFor(serverEvent('knock:new'), ({ from }, { dispatch, getState }) => {
-  dispatch(api.util.invalidateTags(['Knocks', 'Sparks']));
-  if (selectHiddenIds(getState()).includes(from.id)) return;
-  dispatch(showToast(t('knocks.arrived', { name: from.displayName })));
-});

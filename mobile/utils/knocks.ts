@@ -1,5 +1,6 @@
 import {
   HOUR_MS,
+  KNOCK_LIFE_MS,
   MINUTE_MS,
   SECOND_MS,
   type Knock,
@@ -22,7 +23,7 @@ export function minutesAndSeconds(ms: number): string {
 
 /** Rounded down, so that it never promises more time than there is. */
 export function timeLeft(knock: Knock, now: number): string {
-  const ms = Date.parse(knock.expiresAt) - now;
+  const ms = Math.min(KNOCK_LIFE_MS - 1, Date.parse(knock.expiresAt) - now);
   return ms >= HOUR_MS
     ? t('knocks.timeLeft.hours', { count: Math.floor(ms / HOUR_MS) })
     : t('knocks.timeLeft.minutes', {

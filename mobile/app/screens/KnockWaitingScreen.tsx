@@ -25,7 +25,9 @@ export function KnockWaitingScreen({
   const gone = errorCode(query.error) === 'NOT_FOUND';
   const state = query.data && !gone ? stateOf(query.data, now) : undefined;
   const waiting = state === 'screening' || state === 'waiting';
-  const consent = useKnockConsent(knockId, waiting);
+  // Word of the Accept can come before its ring, so the self view and consent outlast it.
+  const consent = useKnockConsent(knockId, waiting || state === 'joinable');
+  const ringDue = state === 'joinable' && consent.msLeft > 0;
 
   // Once a room lies over it, it is done: leaving that room leads to the chat.
   useEffect(
@@ -43,7 +45,7 @@ export function KnockWaitingScreen({
   return (
     <Screen
       scroll
-      title={t('knocks.waiting.title')}
+      title={t(waiting ? 'knocks.waiting.title' : 'knocks.knock')}
       footer={
         <Button
           variant='outlined'
@@ -57,7 +59,7 @@ export function KnockWaitingScreen({
       ) : (
         <QueryView query={query}>
           {knock =>
-            waiting ? (
+            waiting || ringDue ? (
               <KnockWait knock={knock} consent={consent} />
             ) : (
               state && <KnockOutcome knock={knock} state={state} />

@@ -28,6 +28,7 @@ export const knocks = {
     review: 'Waiting for a moderator to check it',
     removed: 'Removed by a moderator',
     waiting: 'Waiting for an answer · %{timeLeft}',
+    yourTurn: 'Waiting for you · %{timeLeft}',
     joinable: "Accepted · you haven't met yet",
     accepted: 'Accepted',
     declined: 'Declined',
@@ -44,6 +45,8 @@ export const knocks = {
     title: 'Waiting for an answer',
     screening: 'Knocking for %{name}…',
     delivered: '%{name} has your Knock Knock',
+    accepted: '%{name} accepted',
+    entering: 'You go live as soon as the room calls you in.',
     consent:
       'If they accept while you wait here, you go live with camera and microphone.',
     countdown: 'Only you see this · %{time}',
@@ -91,6 +94,6 @@ export const knocks = {
     decline: 'Decline',
     goesLive: 'Accepting turns on your camera and microphone.',
     asTeam: 'As a Team · %{left}',
-    joinHint: 'Accepted · %{left} to meet',
+    joinHint: 'Accepted · %{left}',
   },
 };

@@ -1,5 +1,5 @@
 import type { Knock, KnockInbox, KnockPage } from '@lvm/core';
-import { asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { asc, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Scope } from '../platform/platform';
 import { visibleTo } from '../profiles/visibility';
 import { knocks, users } from '../schema';
@@ -7,10 +7,15 @@ import { activeSpark } from '../sparks';
 import { joinable, unanswered } from './life';
 import { presentKnock, presentKnocks } from './present';
 
+/** Three open reports hide a member's clips, and so their unanswered Knocks. */
+const withheld = sql`(${knocks.status} = 'sent' and exists (
+  select from ${users} as sender
+  where sender.id = ${knocks.fromUserId} and sender.hidden_by_reports))`;
+
 /** SQL: sent by the member, or delivered to them. */
 export function knownTo(memberId: string): SQL {
-  return sql`(${knocks.fromUserId} = ${memberId} or
-    (${knocks.toUserId} = ${memberId} and ${knocks.deliveredAt} is not null))`;
+  return sql`(${knocks.fromUserId} = ${memberId} or (${knocks.toUserId} = ${memberId}
+    and ${knocks.deliveredAt} is not null and not ${withheld}))`;
 }
 
 /** SQL: known to the member, who may still see the other one in it. */
@@ -19,10 +24,6 @@ function shownTo(memberId: string, now: Date): SQL {
     and ${visibleTo(memberId, knocks.fromUserId, now)}
     and ${visibleTo(memberId, knocks.toUserId, now)}`;
 }
-
-/** Three open reports hide a member's clips, those in Knocks too. */
-const senderNotHidden = sql`not exists (select from ${users} as sender
-  where sender.id = ${knocks.fromUserId} and sender.hidden_by_reports)`;
 
 export async function readInbox(
   scope: Scope,
@@ -33,7 +34,9 @@ export async function readInbox(
   const open = await presentKnocks(scope, memberId, {
     where: [
       shownTo(memberId, now),
-      sql`((${received} and ${senderNotHidden}) or ${joinable(now)})`,
+      // Implied by the next line, but this is what keeps the indexes off old Knocks.
+      gt(knocks.expiresAt, now),
+      sql`((${received}) or ${joinable(now)})`,
     ],
     order: [asc(knocks.expiresAt)],
   });

@@ -2,11 +2,14 @@ import type { Spark } from '@lvm/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../../constants/theme';
+import { RADIUS, SPACE, TOUCH } from '../../../constants/theme';
+import { useColors } from '../../../hooks/useColors';
 import { useKnockQuota } from '../../../hooks/useKnockQuota';
 import { t } from '../../../locales';
 import type { AppNavigation } from '../../navigation/types';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Icon } from '../Icon';
 import { PlusOffer } from './PlusOffer';
 
 interface KnockButtonProps {
@@ -16,26 +19,52 @@ interface KnockButtonProps {
 /** Opens the recorder, or says how long to wait and offers Plus. */
 export function KnockButton({ spark }: KnockButtonProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
+  const { surface } = useColors();
   const { left, text, offerPlus } = useKnockQuota(spark);
   return (
     <View style={styles.row}>
-      <Button
-        compact
-        variant='outlined'
-        icon={left > 0 ? 'video-camera' : 'clock-o'}
-        label={left > 0 ? t('knocks.quota.button', { count: left }) : text}
-        disabled={left === 0}
-        onPress={() =>
-          navigation.navigate('KnockRecorder', { sparkId: spark.id })
-        }
-        style={styles.knock}
-      />
+      {left > 0 ? (
+        <Button
+          compact
+          variant='outlined'
+          icon='video-camera'
+          label={t('knocks.quota.button', { count: left })}
+          onPress={() =>
+            navigation.navigate('KnockRecorder', { sparkId: spark.id })
+          }
+          style={styles.knock}
+        />
+      ) : (
+        // Not dimmed like other disabled buttons, since its time is there to be read.
+        <View
+          accessible
+          role='button'
+          aria-disabled
+          aria-label={text}
+          style={[styles.knock, styles.wait, { backgroundColor: surface }]}
+        >
+          <Icon name='clock-o' size={16} color='quiet' />
+          <AppText variant='label' color='quiet' style={styles.time}>
+            {text}
+          </AppText>
+        </View>
+      )}
       {offerPlus && <PlusOffer />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  knock: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  knock: { flex: 1 },
+  wait: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+  time: { flexShrink: 1 },
 });

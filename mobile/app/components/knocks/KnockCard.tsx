@@ -2,7 +2,7 @@ import type { Knock } from '@lvm/core';
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { t } from '../../../locales';
@@ -34,6 +34,8 @@ export function KnockCard({
 }: KnockCardProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const colors = useColors();
+  // Half the screen, so that a clip and its answers fit on it together.
+  const height = useWindowDimensions().height / 2;
   const people = sendersOf(knock);
   const name = namesOf(people);
   const left = timeLeft(knock, now);
@@ -56,7 +58,7 @@ export function KnockCard({
           }
         />
       </KnockHeading>
-      <View style={[styles.clip, { backgroundColor: colors.video }]}>
+      <View style={{ height, backgroundColor: colors.video }}>
         {playing ? (
           <ClipPlayer videoUrl={knock.videoUrl} posterUrl={knock.posterUrl} />
         ) : (
@@ -83,7 +85,6 @@ export function KnockCard({
 }
 
 const styles = StyleSheet.create({
-  clip: { aspectRatio: 0.9 },
   poster: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   play: {
     width: 72,

@@ -32,6 +32,7 @@ export function KnockEntry({ knock }: { knock: Knock }): ReactElement {
   const now = useServerNow(KNOCK_TICK_MS);
   const mine = knock.from.id === useMe().id;
   const state = stateOf(knock, now);
+  const myTurn = state === 'waiting' && !mine;
   const accepted = knock.status === 'accepted';
   const open = knock.status === 'sent' && state !== 'expired';
   return (
@@ -50,12 +51,14 @@ export function KnockEntry({ knock }: { knock: Knock }): ReactElement {
         <View style={styles.text}>
           <AppText variant='strong'>{headline(knock, mine)}</AppText>
           <AppText variant='detail' color='quiet'>
-            {t(`knocks.state.${state}`, { timeLeft: timeLeft(knock, now) })}
+            {t(`knocks.state.${myTurn ? 'yourTurn' : state}`, {
+              timeLeft: timeLeft(knock, now),
+            })}
           </AppText>
         </View>
       </View>
       {state === 'joinable' && <JoinKnockButton compact knock={knock} />}
-      {state === 'waiting' && !mine && (
+      {myTurn && (
         <Button
           compact
           icon='play'

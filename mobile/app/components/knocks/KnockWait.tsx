@@ -12,6 +12,7 @@ import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { SelfView } from '../live/SelfView';
 import { Pill } from '../Pill';
+import { JoinKnockButton } from './JoinKnockButton';
 
 interface KnockWaitProps {
   knock: Knock;
@@ -22,7 +23,13 @@ interface KnockWaitProps {
 export function KnockWait({ knock, consent }: KnockWaitProps): ReactElement {
   const name = knock.to.displayName;
   const ready = consent.msLeft > 0;
-  const step = knock.delivery === 'screening' ? 'screening' : 'delivered';
+  const onItsWay = knock.delivery === 'screening';
+  const step = knock.joinable
+    ? 'accepted'
+    : onItsWay
+      ? 'screening'
+      : 'delivered';
+  const hint = knock.joinable ? 'entering' : ready ? 'consent' : 'resting';
   return (
     <>
       <View style={[styles.stage, { backgroundColor: useColors().surface }]}>
@@ -57,9 +64,10 @@ export function KnockWait({ knock, consent }: KnockWaitProps): ReactElement {
             {t(`knocks.waiting.${step}`, { name })}
           </AppText>
           <AppText variant='detail' color='quiet'>
-            {t(ready ? 'knocks.waiting.consent' : 'knocks.waiting.resting')}
+            {t(`knocks.waiting.${hint}`)}
           </AppText>
         </View>
+        {knock.joinable && <JoinKnockButton compact knock={knock} />}
       </View>
     </>
   );

@@ -84,6 +84,16 @@ describe('the waiting screen', () => {
     expect(app.state()).toEqual([true, true]);
   });
 
+  test('still counts when word of the Accept comes before its ring', async () => {
+    const knock = aKnock();
+    const app = await wait(knock);
+    Object.assign(knock, { status: 'accepted', joinable: true });
+    await app.emit('knock:update', knock);
+    await settle();
+    expect(button('Join Spark Time with Sample Ana')).toBeTruthy();
+    expect(app.state()).toEqual([true, true]);
+  });
+
   test('stops counting when a sleeping device wakes past the deadline', async () => {
     const app = await wait();
     act(() => setServerNow(inMs(HOUR_MS)));

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@lvm/core';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { buyPlus, codeOf } from '../../../testing/client';
 import { giveClip } from '../../../testing/clips';
@@ -15,6 +16,7 @@ import { serverForSuite } from '../../../testing/suite';
 import { approveClip, removeClip } from '../../clips';
 import { insertClip } from '../../clips/status';
 import { transact } from '../../platform/transact';
+import { users } from '../../schema';
 
 const server = serverForSuite({ postgres: hasPostgres });
 const inbox = async member => (await member.get('/v1/knocks')).knocks;
@@ -133,6 +135,25 @@ describe('sending', () => {
       'NOT_FOUND'
     );
   });
+});
+
+test("a suspended or hidden sender's Knock is withheld until they are cleared", async () => {
+  const { sender, recipient, sparkId } = await sparkPair(server);
+  const knock = await sendKnock(server, sender, sparkId);
+  const accept = () => codeOf(recipient.post(`/v1/knocks/${knock.id}/accept`));
+  const mark = standing =>
+    server.db.update(users).set(standing).where(eq(users.id, sender.id));
+
+  await mark({ status: 'suspended' });
+  expect([await inbox(recipient), await accept()]).toEqual([
+    [],
+    'KNOCK_CLOSED',
+  ]);
+  await mark({ status: 'active', hiddenByReports: true });
+  expect([await inbox(recipient), await accept()]).toEqual([[], 'NOT_FOUND']);
+  expect((await timeline(recipient, sparkId)).knocks).toEqual([]);
+  await mark({ hiddenByReports: false });
+  expect(await accept()).toBe('OK');
 });
 
 describe('a clip that waits for a moderator', () => {
