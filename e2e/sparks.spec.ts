@@ -72,7 +72,6 @@ test('acceptance check 11: a message sent offline is marked, then delivered on r
     'Loved the sunset',
   ]);
   expect(await stored(bo, sparkId)).toHaveLength(4);
-  await shot(page, 'chat');
 });
 
 test('a message whose acknowledgement is lost is resent, and stays one', async ({
@@ -108,11 +107,11 @@ test('Unspark closes the Chat on both sides and leaves no composer', async ({
   const path = `/sparks/${await makeSpark(server, ana, bo)}`;
   const pages = [await openAs(ana, path), await openAs(bo, path)];
   await composer(pages[1]).fill('Half a thought');
-  await shot(pages[1], 'chat-new');
   await button(pages[0], 'More options').click();
   await shot(pages[0], 'chat-menu');
   await pages[0].getByRole('button', { name: /^Unspark/ }).click();
   await expect(pages[0].getByText('Unspark Sample Bo?')).toBeVisible();
+  await shot(pages[0], 'chat-unspark');
   await button(pages[0], 'Unspark').click();
 
   for (const page of pages) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { handouts, likes, partnerships, sparks, teams } from '../src/schema';
 import { giveClip } from './clips';
+import { meet } from './lounge';
 
 /** New members who may Like: each has a live Lounge clip, named by `clipId`. */
 export async function filmed(server, count, options?) {
@@ -34,6 +35,11 @@ export async function handOut(server, viewer, author, partner?) {
 /** Likes a clip that was handed out. */
 export function like(viewer, { clipId }, teamId?) {
   return viewer.post('/v1/likes', { id: randomUUID(), clipId, teamId });
+}
+
+/** Has the Lounge hand the author's clip out, and Likes it. */
+export async function likeInLounge(viewer, author, teamId?) {
+  return like(viewer, await meet(viewer, author), teamId);
 }
 
 /** The ids of those with whom the member has a Spark, sorted. */

@@ -13,8 +13,8 @@ export function TeamScreen(): ReactElement {
   return (
     <Screen scroll title={t('teams.title')}>
       {team ? <ActiveTeam key={team.id} team={team} /> : <TeamFinder />}
-      <TeamPowers />
       <ShareLinkCard />
+      <TeamPowers />
     </Screen>
   );
 }

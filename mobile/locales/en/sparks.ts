@@ -19,7 +19,10 @@ export const sparks = {
   celebration: {
     title: { one: "It's a Spark!", other: '%{count} new Sparks!' },
     heard: "It's a Spark",
-    solo: 'You and %{names} Liked each other.',
+    solo: {
+      one: 'You and %{names} Liked each other.',
+      other: 'You sparked with %{names}.',
+    },
     team: 'You and %{partner} sparked with %{names}.',
     chat: 'Say hello to %{name}',
     all: 'See your Sparks',

@@ -20,7 +20,7 @@ export const teams = {
     title: 'In a Team, each of you can',
     like: 'Like people for you both',
     likeHint:
-      'That can give you new Sparks. It costs only the one who taps a Like.',
+      'That can give you new Sparks. Only the one who taps spends a Like.',
     appear: "Appear on the other's clip",
     appearHint: 'With your name and picture. A Like there goes to both of you.',
     knock: 'Knock in both your names',
@@ -65,6 +65,6 @@ export const teams = {
     you: 'You',
     like: '%{by} Liked %{names}',
     spark: '%{by} sparked with %{names}',
-    knock: '%{by} knocked for %{names}',
+    knock: '%{by} sent a Knock Knock to %{names}',
   },
 };

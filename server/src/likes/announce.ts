@@ -41,7 +41,7 @@ export function announceSparks(
     notify(tx, memberId, {
       topic: 'sparks',
       title: "It's a Spark",
-      body: `You and ${namesOf(own.map(spark => spark.other))} Liked each other.`,
+      body: `Say hello to ${namesOf(own.map(spark => spark.other))}.`,
       target: { screen: 'chat', sparkId: own[0].id },
     });
   }

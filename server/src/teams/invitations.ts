@@ -135,6 +135,10 @@ export async function leave(
   teamId: string
 ): Promise<Team> {
   const team = await ownTeam(tx, callerId, teamId);
+  // A repeat is answered, but shows no one the profile of a former Spark.
+  if (team.status === 'ended') {
+    await activeSparkWith(tx, callerId, partnerIn(team, callerId));
+  }
   await endTeam(tx, teamId);
   if (team.status === 'active') {
     notifyPartner(tx, team, callerId, 'left your Team');

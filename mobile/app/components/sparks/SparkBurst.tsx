@@ -14,6 +14,7 @@ const LOOKS: { name: IconName; color: ColorName }[] = [
   { name: 'circle', color: 'accent' },
   { name: 'bolt', color: 'gold' },
   { name: 'circle', color: 'green' },
+  { name: 'heart', color: 'accent' },
 ];
 const PIECES = 26;
 /** Spreads the pieces evenly, with no two in line. */

@@ -59,7 +59,7 @@ function Celebration({ sparks }: { sparks: Spark[] }): ReactElement {
                 partner: partner.displayName,
                 names,
               })
-            : t('sparks.celebration.solo', { names })}
+            : t('sparks.celebration.solo', { names, count: sparks.length })}
         </AppText>
         {sparks.length > MAX_FACES ? (
           <Button
