@@ -6,11 +6,11 @@ import { cancelKnocks } from '../knocks/cancel';
 import { only } from '../platform/database';
 import type { Platform, Scope, Tx } from '../platform/platform';
 import { transact } from '../platform/transact';
-import { currentDuo } from '../profiles/duo';
 import { toMe } from '../profiles/me';
 import { removeFromRooms } from '../rooms';
-import { clips, users, type Member } from '../schema';
+import { clips, sparks, users, type Member } from '../schema';
 import { endSparksOf, otherIn } from '../sparks';
+import { sparkOf } from '../sparks/active';
 import { endTeamsOf } from '../teams';
 
 /** Ends everything at once. What a report may still need waits for the purge. */
@@ -43,10 +43,19 @@ async function closeAccount(tx: Tx, id: string): Promise<Member> {
   return only(rows);
 }
 
+/** Their Sparks are locked too, the partner among them, so that no Knock slips in. */
+async function withSparks({ db }: Scope, id: string): Promise<string[]> {
+  const active = await db
+    .select()
+    .from(sparks)
+    .where(and(sparkOf(id), eq(sparks.status, 'active')));
+  return [id, ...active.map(spark => otherIn(spark, id))];
+}
+
 export function deleteAccount(platform: Platform, id: string): Promise<Me> {
-  const withPartner = async (scope: Scope): Promise<string[]> =>
-    (await currentDuo(scope, id)).memberIds;
-  return transact(platform, withPartner, async tx =>
-    toMe(tx, await closeAccount(tx, tx.actor(id).id))
+  return transact(
+    platform,
+    scope => withSparks(scope, id),
+    async tx => toMe(tx, await closeAccount(tx, tx.actor(id).id))
   );
 }

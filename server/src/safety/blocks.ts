@@ -3,7 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 import type { Scope } from '../platform/platform';
 import { blocks, users } from '../schema';
 import { readPage, type Page, type PageQuery } from './page';
-import { withoutPicture } from './people';
+import { nameAndAge } from './people';
 
 export async function listBlocks(
   scope: Scope,
@@ -21,7 +21,7 @@ export async function listBlocks(
       .offset(offset)
   );
   const rows = page.rows.map(({ blocked, createdAt }) => ({
-    person: withoutPicture(scope, blocked),
+    person: nameAndAge(scope, blocked),
     createdAt: createdAt.toISOString(),
   }));
   return { ...page, rows };

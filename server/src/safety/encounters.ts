@@ -5,7 +5,7 @@ import { after } from '../platform/clock';
 import type { Scope } from '../platform/platform';
 import { reports, roomMembers, sparks, users } from '../schema';
 import { readPage, type Page, type PageQuery } from './page';
-import { withoutPicture } from './people';
+import { nameAndAge } from './people';
 
 type ContextType = Encounter['contextType'];
 
@@ -118,7 +118,7 @@ export async function listEncounters(
   );
   const rows = page.rows.map(({ other, at, reportId, ...context }) => ({
     ...context,
-    person: withoutPicture(scope, other),
+    person: nameAndAge(scope, other),
     at: at.toISOString(),
     reported: reportId !== null,
   }));

@@ -2,6 +2,7 @@ import { moderationRoutes, safetyRoutes } from '@lvm/core/wire';
 import type { Feature } from '../platform/feature';
 import { listBlocks } from './blocks';
 import { listEncounters } from './encounters';
+import { appointFirstModerator } from './firstModerator';
 import { serveLegalPages } from './legal/serve';
 import { readLog } from './log';
 import { readQueue } from './queue';
@@ -12,6 +13,7 @@ import { listSuspensions } from './suspensions';
 /** The reads. Safety's writes span features, so they are flows. */
 export function safetyFeature(): Feature {
   return {
+    hooks: { signedIn: appointFirstModerator },
     async register(api) {
       const { route, platform } = api;
       serveLegalPages(api);

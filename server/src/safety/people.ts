@@ -3,10 +3,15 @@ import type { Scope } from '../platform/platform';
 import { toPerson } from '../profiles/people';
 import type { Member } from '../schema';
 
-/**
- * These lists name people whose clips the viewer may not see. A picture that
- * loaded for some and not for others would also give a block away.
- */
+/** For moderators, who may watch only the clips in the queue. */
 export function withoutPicture(scope: Scope, member: Member): Person {
   return toPerson(scope, member.id, { ...member, liveClipId: null });
+}
+
+/**
+ * Just enough to report or unblock someone. Everyone is listed alike, since a
+ * picture that loaded for some and not for others would give a block away.
+ */
+export function nameAndAge(scope: Scope, member: Member): Person {
+  return withoutPicture(scope, { ...member, gender: null, interest: null });
 }
