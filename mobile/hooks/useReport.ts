@@ -2,8 +2,6 @@ import {
   isStill,
   REPORT_REASONS,
   TEXT,
-  textLength,
-  textProblem,
   type Person,
   type ReportRequest,
 } from '@lvm/core';
@@ -18,6 +16,7 @@ import { enqueue } from '../store/outbox';
 import { errorCode, errorText } from '../utils/errors';
 import { haptics } from '../utils/haptics';
 import { newId } from '../utils/newId';
+import { textSchema } from '../utils/textSchema';
 import { useOnline } from './useOnline';
 import { useToast } from './useToast';
 
@@ -25,19 +24,7 @@ const schema = object({
   reason: string()
     .oneOf(REPORT_REASONS)
     .required(() => t('safety.report.reasonMissing')),
-  note: string()
-    .defined()
-    .test((note, { createError }) => {
-      const problem = textProblem(note, TEXT.note);
-      if (!problem) return true;
-      const sizes = { used: textLength(note), max: TEXT.note.max };
-      return createError({
-        message:
-          sizes.used > sizes.max
-            ? t('safety.report.noteTooLong', sizes)
-            : t('safety.report.noteUnreadable'),
-      });
-    }),
+  note: textSchema(TEXT.note),
 });
 
 export type ReportFields = InferType<typeof schema>;
@@ -87,7 +74,7 @@ export function useReport(
       contextType,
       contextId,
       reason: fields.reason,
-      note: fields.note.trim() || undefined,
+      note: fields.note || undefined,
       // A picture that the server would refuse must not cost the report.
       still: still && isStill(still) ? still : undefined,
     };

@@ -1,7 +1,7 @@
 import type { Person } from '@lvm/core';
 import type { ReportContext } from '../../hooks/useReport';
 import { BlockedScreen } from '../screens/BlockedScreen';
-import { BlankScreen } from '../screens/BlankScreen';
+import { ModerationScreen } from '../screens/ModerationScreen';
 import { RecentlyMetScreen } from '../screens/RecentlyMetScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -23,5 +23,5 @@ export const safetyScreens: FeatureScreens<SafetyParams> = {
   Blocked: { component: BlockedScreen, link: 'blocked' },
   RecentlyMet: { component: RecentlyMetScreen, link: 'recently-met' },
   Suspended: { component: SuspendedScreen, gate: 'suspended' },
-  Moderation: { component: BlankScreen, link: 'moderation' },
+  Moderation: { component: ModerationScreen, link: 'moderation' },
 };

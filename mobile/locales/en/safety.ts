@@ -15,8 +15,6 @@ export const safety = {
     reasonMissing: 'Choose a reason.',
     note: 'Note (optional)',
     noteCount: '%{used} of %{max} characters',
-    noteTooLong: 'Keep the note to %{max} characters. It has %{used}.',
-    noteUnreadable: 'The note has characters that cannot be sent.',
     send: 'Send report',
     block: 'Block',
     sent: "Report sent. You won't see %{name} again.",

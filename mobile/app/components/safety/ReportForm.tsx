@@ -1,13 +1,13 @@
 import { REPORT_REASONS, TEXT, textLength } from '@lvm/core';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import type { ReportFields } from '../../../hooks/useReport';
 import { t } from '../../../locales';
 import { AppText } from '../AppText';
+import { FormField } from '../FormField';
 import { RadioRow } from '../RadioRow';
-import { TextField } from '../TextField';
 
 interface ReportFormProps {
   control: Control<ReportFields>;
@@ -15,7 +15,7 @@ interface ReportFormProps {
 
 export function ReportForm({ control }: ReportFormProps): ReactElement {
   const reason = useController({ control, name: 'reason' });
-  const note = useController({ control, name: 'note' });
+  const note = useWatch({ control, name: 'note' });
   const missing = reason.fieldState.error?.message;
   return (
     <>
@@ -38,16 +38,15 @@ export function ReportForm({ control }: ReportFormProps): ReactElement {
           />
         ))}
       </View>
-      <TextField
+      <FormField
+        control={control}
+        name='note'
         multiline
         label={t('safety.report.note')}
         hint={t('safety.report.noteCount', {
-          used: textLength(note.field.value),
+          used: textLength(note),
           max: TEXT.note.max,
         })}
-        error={note.fieldState.error?.message}
-        value={note.field.value}
-        onChangeText={note.field.onChange}
         containerStyle={styles.inset}
       />
     </>

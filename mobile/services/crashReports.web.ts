@@ -1,0 +1,4 @@
+// Bugsnag's Expo package cannot be loaded in a browser.
+export function startCrashReports(): void {}
+
+export function reportCrash(_error: Error): void {}
