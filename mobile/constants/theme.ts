@@ -1,6 +1,8 @@
 export interface Palette {
   scheme: 'light' | 'dark';
   background: string;
+  /** Beside the app's column on a wide window. */
+  margin: string;
   surface: string;
   line: string;
   text: string;
@@ -52,6 +54,7 @@ export const LIGHT: Palette = {
   ...BOTH,
   scheme: 'light',
   background: '#FFFFFF',
+  margin: '#E1E8ED',
   surface: '#F7F9F9',
   line: '#E1E8ED',
   text: '#0F1419',
@@ -69,6 +72,7 @@ export const DARK: Palette = {
   ...BOTH,
   scheme: 'dark',
   background: '#15202B',
+  margin: '#0A1016',
   surface: '#22303C',
   line: '#38444D',
   text: '#D7DBDC',
@@ -90,7 +94,7 @@ export const ART = {
   skin: ['#F6C7A0', '#9C6240'],
   shade: ['#E5AB80', '#84502F'],
   hair: ['#5A2A1B', '#1B1512'],
-  shirt: ['#FFD700', '#FFFFFF'],
+  shirt: ['#FFD700', '#17BF63'],
   wallTop: ['#FF9A76', '#5CC8FF'],
   wallFoot: ['#E74C3C', '#0B72B5'],
   ink: '#2A1610',
@@ -111,7 +115,7 @@ export const FONT = {
 } as const;
 
 export const TYPE = {
-  display: { fontFamily: FONT.bold, fontSize: 30, lineHeight: 36 },
+  display: { fontFamily: FONT.bold, fontSize: 28, lineHeight: 34 },
   title: { fontFamily: FONT.bold, fontSize: 20, lineHeight: 26 },
   heading: { fontFamily: FONT.bold, fontSize: 18, lineHeight: 24 },
   button: { fontFamily: FONT.semibold, fontSize: 16, lineHeight: 22 },

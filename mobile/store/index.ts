@@ -13,7 +13,6 @@ import { listeners } from './listen';
 import { outboxReducer } from './outbox';
 import { sessionReducer } from './session';
 import { toastReducer } from './toast';
-import { clipsReducer } from './clips';
 import { knocksReducer } from './knocks';
 import { liveReducer } from './live';
 import { loungeReducer } from './lounge';
@@ -32,7 +31,6 @@ const reducer = combineReducers({
   outbox: outboxReducer,
   session: sessionReducer,
   toast: toastReducer,
-  clips: clipsReducer,
   knocks: knocksReducer,
   live: liveReducer,
   lounge: loungeReducer,

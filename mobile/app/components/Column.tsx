@@ -7,7 +7,7 @@ import { useColors } from '../../hooks/useColors';
 export function Column({ children }: PropsWithChildren): ReactElement {
   const colors = useColors();
   return (
-    <View style={[styles.window, { backgroundColor: colors.line }]}>
+    <View style={[styles.window, { backgroundColor: colors.margin }]}>
       <View style={[styles.column, { backgroundColor: colors.background }]}>
         {children}
       </View>
