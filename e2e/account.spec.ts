@@ -157,3 +157,29 @@ test('profile edits outlast a failed save, and are not dropped without a questio
     displayName: 'ليلى <b>🎷</b>',
   });
 });
+
+test('two windows of one browser stay signed in as two people', async ({
+  server,
+  openAs,
+}) => {
+  const members = await server.members(2);
+  const first = await openAs(null);
+  const second = await first.context().newPage();
+  await second.goto('/');
+  const pages = [first, second];
+  for (const [at, page] of pages.entries()) {
+    await askCode(page, members[at].contact);
+    await enterCode(page);
+    await expect(button(page, 'Settings')).toBeVisible();
+  }
+  for (const [at, page] of pages.entries()) {
+    await page.goto('/profile');
+    await expect(field(page, 'Display name')).toHaveValue(members[at].name);
+  }
+
+  await first.goto('/settings');
+  await button(first, 'Sign out').click();
+  await expect(button(first, 'Send code')).toBeVisible();
+  await second.reload();
+  await expect(field(second, 'Display name')).toHaveValue(members[1].name);
+});

@@ -2,7 +2,6 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from './secureStorage';
 
 export interface Credentials {
   token: string;
-  /** Whose token it is, so that another account's stored state is never used with it. */
   userId: string;
 }
 
@@ -12,6 +11,10 @@ let current: Credentials | null = null;
 
 export function sessionToken(): string | undefined {
   return current?.token;
+}
+
+export function sessionUserId(): string | undefined {
+  return current?.userId;
 }
 
 export async function loadCredentials(): Promise<Credentials | null> {

@@ -1,11 +1,20 @@
+// Each window keeps its own value, so that two can be signed in as two people.
+// A new window starts with the one set last.
+
 export async function getItemAsync(key: string): Promise<string | null> {
-  return localStorage.getItem(key);
+  const value = sessionStorage.getItem(key) ?? localStorage.getItem(key);
+  if (value !== null) sessionStorage.setItem(key, value);
+  return value;
 }
 
 export async function setItemAsync(key: string, value: string): Promise<void> {
+  sessionStorage.setItem(key, value);
   localStorage.setItem(key, value);
 }
 
 export async function deleteItemAsync(key: string): Promise<void> {
-  localStorage.removeItem(key);
+  if (localStorage.getItem(key) === sessionStorage.getItem(key)) {
+    localStorage.removeItem(key);
+  }
+  sessionStorage.removeItem(key);
 }

@@ -1,7 +1,8 @@
 import { persistStore } from 'redux-persist';
 import type { AppStore } from '../store';
-import { restoreSession } from '../store/sessionActions';
+import { signedIn } from '../store/events';
 import { connect } from './connect';
+import { loadCredentials } from './credentials';
 import type { Transport } from './socket/transport';
 
 /** Reads what was stored and goes online. Needs no network to resolve. */
@@ -9,7 +10,8 @@ export async function start(
   store: AppStore,
   transport: Transport
 ): Promise<() => void> {
+  const credentials = await loadCredentials();
   await new Promise<void>(resolve => persistStore(store, null, resolve));
-  await store.dispatch(restoreSession());
+  if (credentials) store.dispatch(signedIn());
   return connect(store, transport);
 }

@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
+import { accountStorage } from '../services/accountStorage';
 import { signedOut } from './events';
 
 interface Storage<State> {
@@ -21,7 +21,7 @@ export function accountReducer<State extends object>(
   return persistReducer(
     {
       key: slice.name,
-      storage: AsyncStorage,
+      storage: accountStorage,
       whitelist: persist,
       version,
       // With a time limit, slow storage would be overwritten with empty state.

@@ -1,23 +1,15 @@
 import type { SignedIn } from '@lvm/core';
+import { clearAccountStorage } from '../services/accountStorage';
 import { api } from '../services/api/base';
 import {
   clearCredentials,
-  loadCredentials,
   saveCredentials,
+  sessionUserId,
 } from '../services/credentials';
 import { serverHeaders, serverUrl } from '../services/server';
 import { signedIn, signedOut } from './events';
-import { meReceived, selectMe } from './session';
+import { meReceived } from './session';
 import type { AppThunk } from '.';
-
-/** Picks up the stored session, once the stored state has been read. */
-export const restoreSession =
-  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-    const credentials = await loadCredentials();
-    const storedId = selectMe(getState())?.id;
-    if (storedId && storedId !== credentials?.userId) dispatch(signedOut());
-    if (credentials) dispatch(signedIn());
-  };
 
 export const beginSession =
   ({ token, me }: SignedIn): AppThunk<Promise<void>> =>
@@ -28,11 +20,13 @@ export const beginSession =
   };
 
 /** Clears this device of a session that the server has already ended. */
-export const forgetSession = (): AppThunk<Promise<void>> => dispatch => {
-  const cleared = clearCredentials();
+export const forgetSession = (): AppThunk<Promise<void>> => async dispatch => {
+  const userId = sessionUserId();
+  if (!userId) return;
+  const cleared = [clearCredentials(), clearAccountStorage(userId)];
   dispatch(signedOut());
   dispatch(api.util.resetApiState());
-  return cleared;
+  await Promise.all(cleared);
 };
 
 /** Signs out at once; the server is told if it can be reached. */

@@ -48,7 +48,7 @@ test('a cold start with no network is still signed in', async () => {
   expect(gate(await startApp({ me: null, offline: true }))).toBe('member');
 });
 
-test("drops stored state that is not the token's", async () => {
+test("never reads another account's stored state", async () => {
   const before = await startApp({ offline: true });
   before.store.dispatch(enqueue(draft));
   await settle();

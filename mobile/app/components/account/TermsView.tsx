@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { useMe } from '../../../hooks/useMe';
 import { useToast } from '../../../hooks/useToast';
 import { t } from '../../../locales';
 import { useChangeProfileMutation } from '../../../services/api/account';
-import { serverUrl } from '../../../services/server';
+import { openLegalPage } from '../../../services/legal';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -21,9 +21,9 @@ const RULES = [
 ] as const;
 
 const PAGES = [
-  ['termsLink', '/legal/terms'],
-  ['privacyLink', '/legal/privacy'],
-  ['childSafetyLink', '/legal/child-safety'],
+  ['termsLink', 'terms'],
+  ['privacyLink', 'privacy'],
+  ['childSafetyLink', 'child-safety'],
 ] as const;
 
 export function TermsView({ onDecline }: { onDecline(): void }): ReactElement {
@@ -69,13 +69,13 @@ export function TermsView({ onDecline }: { onDecline(): void }): ReactElement {
         ))}
       </Card>
       <View>
-        {PAGES.map(([name, path]) => (
+        {PAGES.map(([name, page]) => (
           <ListRow
             key={name}
             role='link'
             title={t(`account.terms.${name}`)}
             right={<Icon name='external-link' size={16} color='accentText' />}
-            onPress={() => Linking.openURL(serverUrl(path)).catch(toast.error)}
+            onPress={() => openLegalPage(page).catch(toast.error)}
           />
         ))}
       </View>
