@@ -5,19 +5,21 @@ import { addEncodedClip, SAMPLE_CLIPS, type EncodedClip } from '../clips';
 import type { Tx } from '../platform/platform';
 import { installation, users } from '../schema';
 
-export const SAMPLE_COUNT = 80;
+const SAMPLE_COUNT = 80;
+const TINTS =
+  'Amber Blue Coral Gold Green Indigo Ivory Lilac Mint Plum Silver Teal';
 const MARK = 'sampleMembers';
 const FOR_GOOD = new Date('2999-01-01');
 
 function sampleMember(
-  clip: EncodedClip,
+  { clip, tint }: { clip: EncodedClip; tint: string },
   number: number,
   now: Date
 ): typeof users.$inferInsert {
   const scene = clip.name.replace(/^./, initial => initial.toUpperCase());
   return {
     // No contact, so no one can sign in as a sample.
-    displayName: `Sample ${scene} ${number}`,
+    displayName: `Sample ${tint} ${scene}`,
     birthDate: `${now.getUTCFullYear() - 21 - (number % 19)}-01-01`,
     interest: 'A sample member, not a real person',
     timezone: 'UTC',
@@ -36,17 +38,19 @@ export async function addSamples(tx: Tx): Promise<void> {
     .onConflictDoNothing()
     .returning();
   if (claimed.length === 0) return;
-  const rounds = Math.ceil(SAMPLE_COUNT / SAMPLE_CLIPS.length);
-  const cast = Array.from({ length: rounds }, () => SAMPLE_CLIPS)
-    .flat()
-    .slice(0, SAMPLE_COUNT)
-    .map(clip => ({ id: randomUUID(), clip }));
-  await tx.db.insert(users).values(
-    cast.map(({ id, clip }, index) => ({
-      ...sampleMember(clip, index + 1, tx.now),
-      id,
-    }))
-  );
+  const cast = TINTS.split(' ')
+    .flatMap(tint =>
+      SAMPLE_CLIPS.map(clip => ({ id: randomUUID(), clip, tint }))
+    )
+    .slice(0, SAMPLE_COUNT);
+  await tx.db
+    .insert(users)
+    .values(
+      cast.map((part, index) => ({
+        ...sampleMember(part, index, tx.now),
+        id: part.id,
+      }))
+    );
   for (const { id, clip } of cast) await addEncodedClip(tx, id, clip);
 }
 
