@@ -16,9 +16,7 @@ import { toastReducer } from './toast';
 import { knocksReducer } from './knocks';
 import { liveReducer } from './live';
 import { loungeReducer } from './lounge';
-import { partyReducer } from './party';
 import { plusReducer } from './plus';
-import { safetyReducer } from './safety';
 import { sparksReducer } from './sparks';
 import { teamsReducer } from './teams';
 import './outboxSender';
@@ -34,9 +32,7 @@ const reducer = combineReducers({
   knocks: knocksReducer,
   live: liveReducer,
   lounge: loungeReducer,
-  party: partyReducer,
   plus: plusReducer,
-  safety: safetyReducer,
   sparks: sparksReducer,
   teams: teamsReducer,
 });

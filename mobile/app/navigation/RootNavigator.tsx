@@ -16,7 +16,6 @@ import { selectGate } from '../../store/session';
 import { ClipsMount } from '../mounts/ClipsMount';
 import { KnocksMount } from '../mounts/KnocksMount';
 import { LiveMount } from '../mounts/LiveMount';
-import { LoungeMount } from '../mounts/LoungeMount';
 import { SparksMount } from '../mounts/SparksMount';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
@@ -81,7 +80,6 @@ export function RootNavigator(): ReactElement {
       {ready && gate === 'member' && (
         <>
           <ClipsMount />
-          <LoungeMount />
           <SparksMount />
           <KnocksMount />
           <LiveMount />

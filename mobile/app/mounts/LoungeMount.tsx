@@ -1,3 +1,0 @@
-export function LoungeMount(): null {
-  return null;
-}
