@@ -4,11 +4,16 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { unusable } from './config';
 import type { Connection, Database } from './database';
+import { digest } from './digest';
 import { packagePath } from './paths';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 /** A node that hangs must not keep members locked. */
 const ABANDONED_TRANSACTION_MS = 60_000;
+
+// Lists of many lengths would otherwise fill each connection's memory with plans.
+const MOST_VALUES = 24;
+const MOST_STATEMENTS = 600;
 
 export interface PostgresOptions {
   url: string;
@@ -17,9 +22,26 @@ export interface PostgresOptions {
   onInterrupted(): void;
 }
 
+const statementNames = new Map<string, string>();
+
+/** PostgreSQL plans a named statement once for each connection, not on each call. */
+function nameOf(text: string, values: unknown[]): string | undefined {
+  const worthKeeping =
+    values.length > 0 &&
+    values.length <= MOST_VALUES &&
+    statementNames.size < MOST_STATEMENTS;
+  if (worthKeeping && !statementNames.has(text)) {
+    statementNames.set(text, digest(text));
+  }
+  return statementNames.get(text);
+}
+
 function connection(client: pg.Pool | pg.PoolClient): Connection {
+  const query = (config: pg.QueryConfig, values: unknown[] = []): unknown =>
+    client.query({ ...config, values, name: nameOf(config.text, values) });
   return {
-    db: drizzle(client, { casing: 'snake_case' }),
+    // drizzle only calls `query`.
+    db: drizzle({ client: { query } as pg.Pool, casing: 'snake_case' }),
     executeSql: (text, values) => client.query(text, values),
   };
 }
@@ -47,6 +69,7 @@ export async function openPostgres({
     connectionString: url,
     max,
     keepAlive: true,
+    pipeline: true,
     idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });

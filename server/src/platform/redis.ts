@@ -21,6 +21,7 @@ export class SharedRedis extends Redis {
   ) {
     super(url, {
       ...OPTIONS,
+      enableAutoPipelining: true,
       enableOfflineQueue: false,
       maxRetriesPerRequest: 0,
       socketTimeout: 5000,
