@@ -4,7 +4,6 @@ import { useToast } from '../../hooks/useToast';
 import { t } from '../../locales';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshMe } from '../../store/sessionActions';
-import { AppText } from '../components/AppText';
 import { ClipRecorder } from '../components/clips/ClipRecorder';
 import type { ScreenProps } from '../navigation/types';
 
@@ -19,6 +18,7 @@ export function RecorderScreen({
       kind='lounge'
       maxSec={useLimits().clipMaxSec}
       title={t('clips.loungeTitle')}
+      hint={t(route.params?.first ? 'clips.firstHint' : 'clips.loungeHint')}
       submitLabel={t('clips.useClip')}
       onClose={navigation.goBack}
       onUploaded={async () => {
@@ -26,10 +26,6 @@ export function RecorderScreen({
         toast.show(t('clips.status.sent'));
         navigation.goBack();
       }}
-    >
-      <AppText color='onVideo' center>
-        {t(route.params?.first ? 'clips.firstHint' : 'clips.loungeHint')}
-      </AppText>
-    </ClipRecorder>
+    />
   );
 }

@@ -1,6 +1,6 @@
 export const clips = {
   loungeTitle: 'Your Lounge clip',
-  loungeHint: 'Say hello. This is how people meet you in the Lounge.',
+  loungeHint: 'Say hello. This is how people meet you.',
   firstHint:
     'Say hello. You can look around first, but you need a clip to Like.',
   useClip: 'Use this clip',

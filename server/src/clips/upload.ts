@@ -4,6 +4,7 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { CLIP, DAY_MS, MINUTE_MS, tierOf, type Clip } from '@lvm/core';
 import { clipRoutes } from '@lvm/core/wire';
+import type { FastifyRequest } from 'fastify';
 import type { Api, Call } from '../platform/feature';
 import type { Rate } from '../platform/limiter';
 import { Refusal } from '../platform/refusal';
@@ -18,6 +19,8 @@ import { insertClip } from './status';
 import { fileKey, SOURCE } from './storage';
 
 type Upload = Call<typeof clipRoutes.upload>;
+
+const BYTES = 'application/octet-stream';
 
 const RATES: Rate[] = [
   { name: 'uploads', calls: 30, perMs: 10 * MINUTE_MS },
@@ -91,13 +94,18 @@ export function serveUpload(
   { app, route, platform }: Api,
   engine: Engine
 ): void {
+  const isUpload = (request: FastifyRequest): boolean =>
+    request.routeOptions.url === clipRoutes.upload.path;
+
+  // The bytes decide, not their label: a browser's `codecs=vp8,opus` does not even parse.
+  app.addHook('onRequest', async request => {
+    if (isUpload(request)) request.raw.headers['content-type'] = BYTES;
+  });
   // The body goes to the route unread, so that it can be refused before it has arrived.
-  app.addContentTypeParser(
-    /^(video\/|application\/octet-stream)/,
-    (request, body, done) =>
-      request.routeOptions.url === clipRoutes.upload.path
-        ? done(null, body)
-        : done(new Refusal('INVALID_INPUT', 'Send JSON.'))
+  app.addContentTypeParser(BYTES, (request, body, done) =>
+    isUpload(request)
+      ? done(null, body)
+      : done(new Refusal('INVALID_INPUT', 'Send JSON.'))
   );
 
   route(clipRoutes.upload, async call => {

@@ -8,12 +8,16 @@ import type { FileStore } from './fileStore';
 // Each viewer's stream holds a socket; the default of 50 would queue the rest.
 const AGENT = { keepAlive: true, maxSockets: Infinity };
 
+// Failures are thrown. With no logger the SDK also prints them to the console.
+const QUIET = { debug() {}, info() {}, warn() {}, error() {} };
+
 async function connect(config: Config): Promise<S3> {
   // The SDK is slow to load, so only those who use it wait for it.
   const sdk = await import('@aws-sdk/client-s3');
   const accessKeyId = config.S3_ACCESS_KEY_ID;
   const secretAccessKey = config.S3_SECRET_ACCESS_KEY;
   return new sdk.S3({
+    logger: QUIET,
     region: config.S3_REGION,
     endpoint: config.S3_ENDPOINT,
     forcePathStyle: config.S3_ENDPOINT !== undefined,

@@ -33,6 +33,8 @@ interface ClipRecorderProps {
   maxSec: number;
   submitLabel: string;
   title?: string;
+  /** Shown until the recording starts. */
+  hint?: string;
   /** If it rejects, the reason is shown, and Retry calls it again with the same clip. */
   onUploaded(clip: Clip): Promise<void>;
   /** Leaves the screen. Any way of leaving asks first if a recording would be lost. */
@@ -45,6 +47,7 @@ export function ClipRecorder({
   maxSec,
   submitLabel,
   title,
+  hint,
   onUploaded,
   onClose,
   children,
@@ -126,6 +129,11 @@ export function ClipRecorder({
         <CameraTrouble problem={problem} onRetry={capture.restart} />
       ) : (
         <View style={[styles.bottom, { bottom: insets.bottom }]}>
+          {!!hint && !recording && !take && (
+            <AppText variant='strong' color='onVideo' center>
+              {hint}
+            </AppText>
+          )}
           {!recording && children}
           {capture.failed && (
             <Banner
