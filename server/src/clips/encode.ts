@@ -75,19 +75,29 @@ async function readFrames(workshop: Workshop): Promise<Uint8Array[]> {
   );
 }
 
-/** Writes the first frame as the poster. Answers with it and one frame a second, to screen. */
+const EACH_SECOND = [
+  'setpts=PTS-STARTPTS',
+  "select='isnan(prev_selected_t)+gt(floor(t),floor(prev_selected_t))'",
+  'setpts=N/TB',
+].join(',');
+
+/**
+ * Writes the first frame as the poster, and answers with it and one frame a second,
+ * to screen. They come from the upload if its video is copied, else from the result.
+ */
 export async function takeFrames(
   workshop: Workshop,
-  name: string,
-  stream: number
+  { copyVideo, keyEachSecond, videoStream }: Recipe
 ): Promise<Uint8Array[]> {
+  const stream = copyVideo ? videoStream : 0;
+  const skip = copyVideo && keyEachSecond ? '-skip_frame nokey' : '';
   await workshop.run('ffmpeg', [
-    ...words(SIZE_GUARD),
-    ...input(name),
+    ...words(`${SIZE_GUARD} ${skip}`),
+    ...input(copyVideo ? SOURCE : VIDEO),
     ...words(`-map 0:${stream} -frames:v 1 -q:v 5 ${NO_METADATA}
-      -vf ${FIT}:out_color_matrix=bt601:out_range=pc,setsar=1,format=yuvj420p,sidedata=delete
+      -vf trim=end_frame=1,${FIT}:out_color_matrix=bt601:out_range=pc,setsar=1,format=yuvj420p,sidedata=delete
       -update 1 ${POSTER}
-      -map 0:${stream} -vf setpts=PTS-STARTPTS,fps=1:round=up,${TO_FRAMES}`),
+      -map 0:${stream} -r 1 -vf ${EACH_SECOND},${TO_FRAMES}`),
   ]);
   return readFrames(workshop);
 }

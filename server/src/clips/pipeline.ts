@@ -58,9 +58,8 @@ async function prepare(
 
   const encoded = encodeVideo(workshop, recipe, clip.durationSec);
   // Copied frames are the upload's own, so screening need not wait for the sound.
-  const frames = recipe.copyVideo
-    ? takeFrames(workshop, SOURCE, recipe.videoStream)
-    : encoded.then(() => takeFrames(workshop, VIDEO, 0));
+  const readable = recipe.copyVideo ? Promise.resolve() : encoded;
+  const frames = readable.then(() => takeFrames(workshop, recipe));
   const [aiScore, posterBytes, videoBytes, durationSec] = await Promise.all([
     frames.then(taken => tryScore(platform, () => scorer(taken))),
     frames.then(() => store(POSTER)),

@@ -43,8 +43,11 @@ export interface Recording {
   durationSec: number;
   fps: number;
   bitsPerSec: number;
-  /** It opens on a key frame and holds no footage that an edit only hides. */
-  plainCut: boolean;
+  opensOnKey: boolean;
+  /** Frames that are in the file, but that an edit leaves out. */
+  hiddenFrames: number;
+  /** The longest stretch with no key frame; endless unless the first frame shown is one. */
+  keyGapSec: number;
 }
 
 function entriesOf(schema: z.ZodObject): string {
@@ -61,6 +64,21 @@ function lengthOf(frames: Packet[]): number {
   const stated = frames.find(frame => frame.pts_time === last)?.duration_time;
   const usual = (last - first) / Math.max(1, times.length - 1);
   return last - first + Math.max(stated ?? 0, usual);
+}
+
+function isKey(frame: Packet): boolean {
+  return frame.flags.includes('K');
+}
+
+function keyGapOf(frames: Packet[]): number {
+  let keyTime = -Infinity;
+  let gap = 0;
+  for (const frame of frames) {
+    const time = frame.pts_time ?? Infinity;
+    if (isKey(frame)) keyTime = time;
+    gap = Math.max(gap, time - keyTime);
+  }
+  return gap;
 }
 
 /** Measures a file without decoding it. Reading stops well past the longest clip allowed. */
@@ -93,7 +111,8 @@ export async function probe(
     durationSec,
     fps: shown.length / durationSec,
     bitsPerSec: (bytes * 8) / durationSec,
-    plainCut:
-      stored.length === shown.length && !!stored[0]?.flags.includes('K'),
+    opensOnKey: stored.slice(0, 1).every(isKey),
+    hiddenFrames: stored.length - shown.length,
+    keyGapSec: keyGapOf(shown),
   };
 }

@@ -11,6 +11,8 @@ export const MAX_PIXELS = 4096 * 2304;
 /** A Lounge clip is fetched by many, so it is copied only when it is lean. */
 const COPY_BITS_PER_SEC = { lounge: 2_500_000, knock: 6_000_000 };
 const COPY_PROFILES = /^((Constrained )?(Baseline|High)|Main)$/;
+/** Cameras hide a few frames at the ends. More is footage that someone cut out. */
+const COPY_HIDDEN_FRAMES = 5;
 const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
 
 export function isTooShort(measuredSec: number): boolean {
@@ -53,7 +55,8 @@ function fitsDelivery(recording: Recording, kind: ClipKind): boolean {
     Math.max(video.width, video.height) <= 1280 &&
     Math.min(video.width, video.height) <= 720 &&
     isOnlyTurned(video) &&
-    recording.plainCut &&
+    recording.opensOnKey &&
+    recording.hiddenFrames <= COPY_HIDDEN_FRAMES &&
     recording.fps <= 61 &&
     recording.bitsPerSec <= COPY_BITS_PER_SEC[kind]
   );
@@ -71,6 +74,7 @@ export function recipeFor(recording: Recording, kind: ClipKind): Recipe {
     videoStream: video.index,
     audioStream: audio?.index ?? null,
     copyVideo: !hdr && fitsDelivery(recording, kind),
+    keyEachSecond: recording.keyGapSec <= 1.1,
     hdr,
     // Film and PAL rates would judder at 30.
     fps: fps === 24 || fps === 25 ? fps : 30,

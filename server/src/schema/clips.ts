@@ -16,6 +16,8 @@ export interface Recipe {
   audioStream: number | null;
   /** The video already fits the delivery format. */
   copyVideo: boolean;
+  /** Key frames come often enough to screen the upload by them alone. */
+  keyEachSecond: boolean;
   hdr: boolean;
   fps: number;
 }

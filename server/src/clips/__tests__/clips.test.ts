@@ -79,7 +79,8 @@ describe('an upload', () => {
     const member = await server.signUp({ plus });
     const clip = await settled(member, await upload(member, name));
     expect(clip).toMatchObject({ status: 'live', durationSec });
-    expect(scorer.mock.calls[0][0].length).toBeGreaterThanOrEqual(durationSec);
+    const [frames] = scorer.mock.calls[0];
+    expect(frames).toHaveLength(Math.ceil(parseFloat(name)));
   });
 
   it('that is empty, cut short or a playlist is invalid', async () => {

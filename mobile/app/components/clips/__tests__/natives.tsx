@@ -35,7 +35,6 @@ function CameraView({ ref, onCameraReady, ...props }) {
         const uri = `file:///cache/take-${phone.recordings.length}.mov`;
         const finish = () => resolve({ uri });
         phone.recordings.push({ options, uri, finish, reject });
-        setTimeout(finish, options.maxDuration * 1000);
       }),
     stopRecording: () => phone.recordings.at(-1).finish(),
   }));

@@ -10,6 +10,12 @@ import { phone, resetPhone } from './natives';
 jest.mock('expo-camera', () => jest.requireActual('./natives').camera);
 jest.mock('expo-file-system', () => jest.requireActual('./natives').fileSystem);
 jest.mock('expo-video', () => jest.requireActual('./natives').video);
+// Drawing the ring frame by frame is slow here; the browser tests see it move.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  withTiming: target => target,
+}));
 
 const CLIP = { id: 'clip-1', kind: 'lounge', status: 'pending' };
 const button = name => screen.getByRole('button', { name });
@@ -26,6 +32,8 @@ async function run(action) {
   await settle();
 }
 const press = name => run(() => fireEvent.press(button(name)));
+
+const wait = ms => run(() => jest.advanceTimersByTime(ms));
 
 function moveApp(state) {
   AppState.currentState = state;
@@ -59,7 +67,7 @@ describe('the recorder', () => {
       { maxDuration: 10, codec: 'avc1' },
     ]);
     expect(button('Stop recording')).toBeDisabled();
-    await settle(2100);
+    await wait(2100);
     await press('Stop recording');
     expect(screen.queryByTestId('camera')).toBeNull();
     const { uri } = phone.recordings[0];
@@ -86,7 +94,7 @@ describe('the recorder', () => {
     });
     await press('Start recording');
     expect(phone.recordings[0].options.maxDuration).toBe(20);
-    await settle(10_300);
+    await wait(10_300);
     expect(
       screen.getByText('Only Plus members see this part.')
     ).toBeOnTheScreen();
@@ -147,7 +155,7 @@ describe('the recorder', () => {
     await run(() =>
       phone.uploads[0].onProgress({ bytesSent: 60, totalBytes: 100 })
     );
-    await settle(30_000);
+    await wait(30_000);
     expect(screen.getAllByText("You're offline")).not.toEqual([]);
     await press('Retry');
     await run(() =>

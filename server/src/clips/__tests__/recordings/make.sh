@@ -30,5 +30,6 @@ make uneven.webm 180x320 2 -c:v libvpx-vp9 -vf "scale=181:321,select='lt(t,1)+no
 make silent.mp4 90x160 2 -af volume=0
 make no-sound.mp4 90x160 2 -an
 make over-4k.mp4 4320x2432 0.1 -an -preset ultrafast
-for seconds in 0.5 10.8 11.5 20.5 22; do make "$seconds-seconds.mp4" 36x64 "$seconds" -an; done
+make 10.8-seconds.mp4 36x64 10.8 -an -g 30
+for seconds in 0.5 11.5 20.5 22; do make "$seconds-seconds.mp4" 36x64 "$seconds" -an; done
 make sound-only.mp4 36x64 2 -vn
