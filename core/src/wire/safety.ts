@@ -66,7 +66,7 @@ export const QueueItem = z.object({
   subject: Person,
   subjectStatus: Me.shape.status,
   openReports: z.number(),
-  /** From 0 to 1; null while it is being worked out, or if that failed. */
+  /** From 0 to 1; null until it is worked out, or if a held clip's screening failed. */
   score: z.number().nullable(),
   createdAt: Time,
   report: z

@@ -41,13 +41,16 @@ function ReportSheet({
   person,
 }: ScreenProps<'Report'> & { person: Person }): ReactElement {
   const [asking, setAsking] = useState(false);
-  const closed = useRef(false);
+  const settled = useRef(false);
 
   // Going back twice would leave the room or the chat below as well.
+  function back(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   function close(): void {
-    if (closed.current || !navigation.isFocused()) return;
-    closed.current = true;
-    navigation.goBack();
+    settled.current = true;
+    back();
   }
 
   const report = useReport(person, route.params, close);
@@ -56,7 +59,7 @@ function ReportSheet({
     () =>
       navigation.addListener('beforeRemove', event => {
         const byHand = event.data.action.type === 'GO_BACK';
-        if (!byHand || !report.hasNote || closed.current) return;
+        if (!byHand || !report.hasNote || settled.current) return;
         event.preventDefault();
         setAsking(true);
       }),
@@ -66,7 +69,7 @@ function ReportSheet({
   return (
     <SheetFrame
       title={t('safety.report.title', { name: person.displayName })}
-      onClose={navigation.goBack}
+      onClose={back}
       footer={
         <>
           {report.blockError && (

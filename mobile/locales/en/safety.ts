@@ -20,7 +20,7 @@ export const safety = {
     sent: "Report sent. You won't see %{name} again.",
     queued:
       "You won't see %{name} again. Your report will be sent once you are online.",
-    blocked: '%{name} is blocked.',
+    blocked: 'You blocked %{name}.',
     blockOffline:
       "You're offline, and Block needs a connection. A report hides them now.",
     discardTitle: 'Discard this report?',
@@ -42,7 +42,7 @@ export const safety = {
     },
     plus: 'Plus',
     plusOn: 'Active until %{date}',
-    plusOff: 'Longer moments, more Likes and Knock Knocks',
+    plusOff: 'Longer moments and higher limits',
     safety: 'Safety',
     notifications: 'Notifications',
     topics: {
@@ -82,7 +82,7 @@ export const safety = {
   },
   met: {
     title: 'Recently met',
-    hint: 'Report or block someone from the last 7 days',
+    hint: 'Report anyone from the last 7 days',
     message: 'Spark · %{date}',
     room: 'Live room · %{date}',
     report: 'Report',
@@ -114,7 +114,7 @@ export const safety = {
     partnerClip: 'The clip of their Team partner, %{name}',
     noClip: 'The clip was already gone when it was reported.',
     noMessages: 'They had exchanged no messages.',
-    namedLine: '%{name} · reported message',
+    namedLine: 'Reported message of %{name}',
     roster: 'In the room: %{names}',
     still: 'Picture supplied by the reporter. It is not verified.',
     noStill: 'No picture was supplied.',
@@ -136,7 +136,7 @@ export const safety = {
       dismiss: 'Closed with no action.',
       approve: 'The clip is approved.',
       remove: 'Removed.',
-      suspend: '%{name} is suspended.',
+      suspend: 'You suspended %{name}.',
     },
     gone: 'That item was already closed.',
     suspensionsEmpty: 'No one is suspended',
@@ -144,7 +144,7 @@ export const safety = {
     until: 'Until %{date}',
     lift: 'Lift',
     liftName: 'Lift the suspension of %{name}',
-    lifted: '%{name} is no longer suspended.',
+    lifted: 'You lifted the suspension of %{name}.',
     logEmpty: 'No actions yet',
     logEmptyHint: 'Each decision is listed here with who made it and when.',
     logged: {

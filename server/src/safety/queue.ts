@@ -88,7 +88,7 @@ function readRows(
       .leftJoin(evidence, eq(evidence.reportId, reports.id))
       .leftJoin(clips, eq(clips.id, waiting.clipId))
       .leftJoin(owner, eq(owner.id, clips.ownerId))
-      // Descending puts no score first: what no library could judge needs a person.
+      // Descending puts no score first: a clip that screening failed on needs a person.
       .orderBy(
         desc(waiting.urgent),
         desc(waiting.score),

@@ -1,4 +1,3 @@
-import type { ExcerptLine } from '@lvm/core';
 import { eq } from 'drizzle-orm';
 import {
   englishDataset,
@@ -22,15 +21,12 @@ const words = new RegExpMatcher({
   ...englishRecommendedTransformers,
 });
 
-/** Each obscene line of the reported member halves the distance to 1. */
-function scoreExcerpt(lines: ExcerptLine[]): number {
-  const obscene = lines.filter(
-    line => line.bySubject && words.hasMatch(line.body)
-  );
-  return 1 - 0.5 ** obscene.length;
+/** Each obscene line halves the distance to 1. */
+function scoreText(lines: string[]): number {
+  return 1 - 0.5 ** lines.filter(line => words.hasMatch(line)).length;
 }
 
-/** The score only orders the queue. With nothing to judge there is none. */
+/** The score only orders the queue. With no picture or chat, it judges the note. */
 export async function scoreReport(
   platform: Platform,
   reportId: string
@@ -40,6 +36,7 @@ export async function scoreReport(
     .select({
       messages: evidence.messages,
       still: evidence.still,
+      note: reports.note,
       clipScore: clips.aiScore,
     })
     .from(evidence)
@@ -47,10 +44,12 @@ export async function scoreReport(
     .leftJoin(clips, eq(clips.id, reports.evidenceClipId))
     .where(eq(evidence.reportId, reportId));
   if (!kept) return;
-  const score = kept.still
+  const seen = kept.still
     ? await scoreStill(platform, Buffer.from(kept.still, 'base64'))
-    : kept.messages
-      ? scoreExcerpt(kept.messages)
-      : kept.clipScore;
+    : kept.clipScore;
+  const said = kept.messages?.flatMap(line =>
+    line.bySubject ? line.body : []
+  );
+  const score = seen ?? scoreText(said ?? [kept.note ?? '']);
   await db.update(reports).set({ score }).where(eq(reports.id, reportId));
 }

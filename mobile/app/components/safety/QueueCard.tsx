@@ -26,6 +26,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactElement {
   const { subject, report } = item;
   const urgent = report?.reason === 'minor';
   const details = [
+    [subject.gender, subject.interest].filter(Boolean).join(' · '),
     report && t('safety.moderation.reportedBy', { name: report.reporterName }),
     formatDateTime(item.createdAt),
     report &&

@@ -80,6 +80,12 @@ describe('the queue', () => {
     const room = await makeSparkTime(server, a, b);
     await enter(room, a, b);
     const shown = await report(a, b, { room }, { still: aStill() });
+    const unseen = await report(
+      b,
+      a,
+      { room },
+      { still: 'data:image/jpeg;base64,/9j/AAAA' }
+    );
     const items = await until(async () => {
       const queue = await queueOf(moderator);
       return queue.every(item => item.score !== null) && queue;
@@ -91,6 +97,7 @@ describe('the queue', () => {
       [shown.id, 0.8, 'active'],
       [obscene.id, 0.5, 'active'],
       [mild.id, 0, 'active'],
+      [unseen.id, 0, 'active'],
     ]);
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, SAFETY } from '@lvm/core';
+import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { codeOf } from '../../../testing/client';
 import { giveClip } from '../../../testing/clips';
@@ -318,5 +319,32 @@ describe('a report', () => {
     await decide(moderator, id, 'dismiss');
     expect(await statusOf(server, videoUrl)).toBe(200);
     expect((await target.get('/v1/party')).rooms).not.toEqual([]);
+  });
+
+  it('hides its target exactly while three members hold open ones, in any order', async () => {
+    const reporters = await server.members(4);
+    const step = fc.record({
+      by: fc.nat(3),
+      act: fc.constantFrom('report', 'report', 'report', 'dismiss'),
+    });
+    const steps = fc.array(step, { minLength: 6, maxLength: 10 });
+    const holds = fc.asyncProperty(steps, async all => {
+      const target = await server.signUp();
+      const clip = await giveClip(server, target);
+      for (const reporter of reporters) await meet(reporter, target);
+      const open = new Map();
+      for (const { by, act } of all) {
+        if (act === 'report') {
+          open.set(by, (await report(reporters[by], target, { clip })).id);
+        } else if (open.has(by)) {
+          await decide(moderator, open.get(by), 'dismiss');
+          open.delete(by);
+        }
+        expect((await target.get('/v1/me')).clip.underReview).toBe(
+          open.size >= 3
+        );
+      }
+    });
+    await fc.assert(holds, { seed: 7, numRuns: 6 });
   });
 });

@@ -3,7 +3,7 @@ import type { Api } from '../../platform/feature';
 import { LEGAL_PAGES, type LegalPage, type Passage } from './pages';
 
 const STYLE = `:root { color-scheme: light dark }
-body { max-width: 40rem; margin: auto; padding: 1.5rem;
+body { max-width: 40rem; margin: auto; padding: 1.5rem; background: Canvas;
   font: 1rem/1.55 system-ui, sans-serif; overflow-wrap: anywhere }
 h2 { margin: 2rem 0 0; font-size: 1.15rem }
 nav { display: flex; flex-wrap: wrap; gap: 0 1.5rem }
