@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 export const formatDate = (time: string): string => format(time, 'd MMM yyyy');
 
