@@ -24,7 +24,7 @@ export interface Rings {
 }
 
 function openRoomId(): string | undefined {
-  const routes = navigationRef.getRootState()?.routes ?? [];
+  const routes = navigationRef.current?.getRootState()?.routes ?? [];
   const params = routes.find(({ name }) => name === 'Room')?.params;
   return params && 'roomId' in params ? String(params.roomId) : undefined;
 }

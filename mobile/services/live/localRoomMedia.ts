@@ -4,8 +4,10 @@ import { NO_MEDIA, ObservedMedia, type RoomMedia } from './roomMedia';
 /** A fake tile for each member who is present. Nothing is captured or sent. */
 export class LocalRoomMedia extends ObservedMedia implements RoomMedia {
   private roomId?: string;
+  private revision = 0;
   private readonly stopListening = socket.on('room:update', room => {
-    if (room.id !== this.roomId) return;
+    if (room.id !== this.roomId || room.revision < this.revision) return;
+    this.revision = room.revision;
     const feeds = room.members
       .filter(({ state }) => state === 'present')
       .map(({ person }) => [person.id, { paused: false }] as const);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme';
+import { useColors } from '../../../hooks/useColors';
 import type { RoomVisit } from '../../../hooks/useVisit';
 import { t } from '../../../locales';
 import { RoundButton } from '../RoundButton';
@@ -20,6 +21,7 @@ export function CallBar({
   onInvite,
   onLeave,
 }: CallBarProps): ReactElement {
+  const colors = useColors();
   const { microphone, camera } = state.media;
   return (
     <View style={styles.bar}>
@@ -30,13 +32,24 @@ export function CallBar({
         label={t(microphone ? 'live.mute' : 'live.unmute')}
         onPress={() => visit.setMicrophone(!microphone)}
       />
-      <RoundButton
-        {...(camera ? ON : OFF)}
-        size={SIZE}
-        icon='video-camera'
-        label={t(camera ? 'live.cameraOff' : 'live.cameraOn')}
-        onPress={() => visit.setCamera(!camera)}
-      />
+      <View style={styles.struck}>
+        {' '}
+        <RoundButton
+          {...(camera ? ON : OFF)}
+          size={SIZE}
+          icon='video-camera'
+          label={t(camera ? 'live.cameraOff' : 'live.cameraOn')}
+          onPress={() => visit.setCamera(!camera)}
+        />
+        {!camera && (
+          <View
+            style={[
+              styles.strike,
+              { backgroundColor: colors.redFill, borderColor: colors.onVideo },
+            ]}
+          />
+        )}
+      </View>
       <RoundButton
         {...ON}
         size={SIZE}
@@ -72,6 +85,16 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     paddingTop: SPACE.sm,
     paddingBottom: SPACE.md,
+  },
+  struck: { alignItems: 'center', justifyContent: 'center' },
+  // The icon set has no camera with a stroke through it.
+  strike: {
+    position: 'absolute',
+    width: 34,
+    height: 5,
+    borderTopWidth: 2,
+    transform: [{ rotate: '-45deg' }],
+    pointerEvents: 'none',
   },
   hangUp: { transform: [{ rotate: '135deg' }] },
 });

@@ -1,0 +1,186 @@
+import {
+  callManager,
+  phone,
+  webRtcModule,
+} from '../../../testing/nativeWebRtc';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Linking, Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { aMe, aPerson, settle } from '../../../testing';
+import { aRoom, aSeat, renderRoom, sentAs } from '../../../testing/rooms';
+
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => 'data:image/jpeg;base64,AAAA'),
+}));
+
+const me = aMe();
+const ben = aPerson({ displayName: 'Sample Ben' });
+const room = aRoom([aSeat(me), aSeat(ben)]);
+const SEND = { maxBitrate: 5e5, maxFramerate: 24, scaleResolutionDownBy: 1.5 };
+const OFFER =
+  'a=mid:audio a=mid:video a=mid:audio0 a=mid:video0 a=mid:audio1 a=mid:video1';
+
+const press = async name => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+};
+const devices = () => [...phone.capturing].map(id => id.split('-')[0]).sort();
+const videos = () =>
+  screen.UNSAFE_root.findAll(
+    node => typeof node.type === 'string' && node.props.streamURL
+  ).map(node => node.props);
+
+/** Plays the relay's part for the newest link. */
+async function relay(
+  app,
+  slots = [{ slot: 1, userId: ben.id, paused: false }]
+) {
+  const { linkId } = sentAs(app, 'live:connect').at(-1);
+  if (!sentAs(app, 'live:answer').some(answer => answer.linkId === linkId)) {
+    await app.emit('live:offer', { linkId, sdp: OFFER, iceServers: [] });
+    await settle();
+  }
+  await app.emit('live:view', { linkId, slots, speakingIds: [], send: SEND });
+}
+
+async function enter(live = true) {
+  const app = await renderRoom(me, room, live);
+  await relay(app);
+  return app;
+}
+
+async function setAppState(state) {
+  const calls = jest.mocked(AppState.addEventListener).mock.calls;
+  act(() => calls.at(-1)[1](state));
+  await settle();
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  phone.allowed = true;
+});
+
+it('sends camera and microphone at the rate asked for, and shows the others', async () => {
+  const app = await enter();
+  expect(phone.sending).toEqual({
+    'sender-audio': expect.stringMatching(/^microphone/),
+    'sender-video': expect.stringMatching(/^user/),
+  });
+  expect(sentAs(app, 'live:answer')).toMatchObject([{ sdp: 'the answer' }]);
+  expect(sentAs(app, 'room:devices').at(-1)).toMatchObject({
+    microphone: true,
+    camera: true,
+  });
+  expect(webRtcModule.senderSetParameters.mock.lastCall[2].encodings).toEqual([
+    { active: true, ...SEND },
+  ]);
+  expect(videos()).toMatchObject([
+    { streamURL: 'slot1', mirror: false },
+    { streamURL: phone.sending['sender-video'], mirror: true },
+  ]);
+
+  await press('Flip camera');
+  expect(devices()).toEqual(['environment', 'microphone']);
+  expect(videos()[1].mirror).toBe(false);
+});
+
+it('uses the loudspeaker, and gives everything back on leaving', async () => {
+  const app = await enter();
+  const android = Platform.OS === 'android';
+  const apple =
+    webRtcModule.audioDeviceModuleSetAutomaticAudioSessionConfiguration;
+  if (android) expect(callManager.start.mock.lastCall[0]).toBe('video');
+  else
+    expect(apple.mock.lastCall[0].recording.audioCategoryOptions).toContain(
+      'defaultToSpeaker'
+    );
+
+  await press('Leave');
+  expect(devices()).toEqual([]);
+  expect(webRtcModule.peerConnectionClose).toHaveBeenCalledTimes(1);
+  expect(callManager.stop).toHaveBeenCalledTimes(android ? 1 : 0);
+  expect(sentAs(app, 'room:leave')).toEqual([{ roomId: room.id }]);
+});
+
+it('opens no device before the tap, nor after leaving while being asked', async () => {
+  await enter(false);
+  expect(webRtcModule.getUserMedia).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByRole('button', { name: 'Go live' }));
+  await press('Leave');
+  expect(webRtcModule.getUserMedia).toHaveBeenCalledTimes(2);
+  expect(devices()).toEqual([]);
+});
+
+it('turns the camera off in the background, and on again only if it was on', async () => {
+  const app = await enter();
+  await setAppState('background');
+  expect(devices()).toEqual(['microphone']);
+  expect(sentAs(app, 'room:devices').at(-1)).toMatchObject({ camera: false });
+  await setAppState('active');
+  expect(devices()).toEqual(['microphone', 'user']);
+
+  await press('Turn camera off');
+  await setAppState('background');
+  await setAppState('active');
+  expect(devices()).toEqual(['microphone']);
+});
+
+it('lets a member who refused watch, and leads them to Settings', async () => {
+  phone.allowed = false;
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await enter();
+  expect(screen.getByText(/can't use your camera or microphone/)).toBeVisible();
+  expect(videos()).toMatchObject([{ streamURL: 'slot1' }]);
+  await press('Settings');
+  expect(openSettings).toHaveBeenCalled();
+});
+
+it('keeps asking for a link until a relay answers, with the devices as they were', async () => {
+  const app = await enter();
+  await press('Mute');
+  await app.emit('live:reset', { roomId: room.id });
+  await settle(5000);
+  expect(sentAs(app, 'live:connect')).toHaveLength(3);
+  expect(screen.getByText('Connecting video and sound…')).toBeVisible();
+  await relay(app);
+  expect(phone.sending).toEqual({
+    'sender-audio': null,
+    'sender-video': expect.any(String),
+  });
+  expect(videos()).toHaveLength(2);
+});
+
+it('shows a member whose media stops as Reconnecting, until it returns', async () => {
+  const app = await enter();
+  await relay(app, []);
+  expect(screen.getByLabelText('Sample Ben, Reconnecting')).toBeVisible();
+  await relay(app, [{ slot: 0, userId: ben.id, paused: false }]);
+  expect(screen.queryByText('Reconnecting')).toBeNull();
+  expect(videos()[0].streamURL).toBe('slot0');
+});
+
+it('gives up its seat and devices after 30 s offline', async () => {
+  const app = await enter();
+  await app.goOffline();
+  await settle(29_000);
+  expect(devices()).toHaveLength(2);
+  await settle(2000);
+  expect(screen.getByText('The connection was lost')).toBeVisible();
+  expect(devices()).toEqual([]);
+  await app.goOnline();
+  expect(sentAs(app, 'room:join')).toHaveLength(1);
+});
+
+it('reports with a still of the tile', async () => {
+  const app = await enter();
+  await press('Report');
+  expect(captureRef).toHaveBeenCalledTimes(1);
+  expect(app.navigated.at(-1)).toMatchObject({
+    name: 'Report',
+    params: {
+      people: [ben],
+      contextId: room.id,
+      stills: { [ben.id]: 'data:image/jpeg;base64,AAAA' },
+    },
+  });
+});

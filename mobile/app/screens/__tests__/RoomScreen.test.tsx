@@ -1,0 +1,70 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { aMe, aPerson, settle } from '../../../testing';
+import { aRoom, aSeat, renderRoom, sentAs } from '../../../testing/rooms';
+
+// With no WebRTC module, as in Expo Go, these run on the local RoomMedia.
+
+const me = aMe();
+const [ben, cy, di] = ['Ben', 'Cy', 'Di'].map(displayName =>
+  aPerson({ displayName })
+);
+const labels = () =>
+  screen
+    .getAllByTestId('tile')
+    .map(tile => tile.props['aria-label'] ?? tile.props.accessibilityLabel);
+
+it('works without WebRTC, and says what is missing', async () => {
+  const app = await renderRoom(me, aRoom([aSeat(me), aSeat(ben)]), true);
+  expect(screen.getByText(/Expo Go cannot carry live video/)).toBeVisible();
+  expect(labels()).toEqual(['Ben', 'You']);
+  fireEvent.press(screen.getByRole('button', { name: 'Mute' }));
+  await settle();
+  expect(labels()).toEqual(['Ben', 'You, muted']);
+  expect(sentAs(app, 'live:connect')).toEqual([]);
+});
+
+it('puts partners first, shows who is awaited, and ignores a late update', async () => {
+  const room = aRoom([aSeat(me)], { awaited: [ben] });
+  const app = await renderRoom(me, room, true);
+  expect(labels()).toEqual(['Ben, Waiting for Ben', 'You']);
+
+  const team = [
+    aSeat(cy, { teamId: 't' }),
+    aSeat(di, { teamId: 't', state: 'held' }),
+  ];
+  const members = [aSeat(me), aSeat(ben), ...team];
+  await app.emit('room:update', { ...room, members, awaited: [], revision: 3 });
+  await app.emit('room:update', { ...room, revision: 2 });
+  expect(labels()).toEqual(['Cy, Team', 'Di, Team, Seat held', 'Ben', 'You']);
+
+  await app.emit('person:hidden', { id: ben.id });
+  expect(labels()).not.toContain('Ben');
+});
+
+it('still offers Report on someone who has just left, after the room has closed too', async () => {
+  const room = aRoom([aSeat(me), aSeat(ben)]);
+  const app = await renderRoom(me, room, true);
+  await app.emit('room:update', { ...room, members: [aSeat(me)], revision: 2 });
+  await app.emit('room:out', { roomId: room.id, reason: 'closed' });
+  expect(screen.getByText('This room has closed')).toBeVisible();
+  fireEvent.press(screen.getByRole('button', { name: 'Report' }));
+  await settle();
+  expect(app.navigated.at(-1).params.people).toEqual([ben]);
+});
+
+it('says why a seat was refused', async () => {
+  await renderRoom(me, aRoom([]), true, {
+    code: 'NOT_ENOUGH_SEATS',
+    message: '',
+  });
+  expect(screen.getByText('Not enough seats')).toBeVisible();
+});
+
+it('does not free the seat that another device has taken over', async () => {
+  const room = aRoom([aSeat(me)]);
+  const app = await renderRoom(me, room, true);
+  await app.emit('room:out', { roomId: room.id, reason: 'moved' });
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await settle();
+  expect(sentAs(app, 'room:leave')).toEqual([]);
+});
