@@ -43,7 +43,7 @@ export class Downlink {
     this.#strained = strained ? this.#strained + 1 : 0;
     this.#calm = strained ? 0 : this.#calm + 1;
     if (this.#strained >= STRAINED_SECONDS) this.#backOff(offered);
-    else if (this.#calm >= this.#probeAfter) this.#probe();
+    else if (this.#calm >= this.#probeAfter) this.#probe(offered);
   }
 
   #backOff(offered: number): void {
@@ -55,12 +55,15 @@ export class Downlink {
     this.#strained = 0;
   }
 
-  #probe(): void {
-    if (this.#probing && this.videos === this.most) {
-      this.#probeAfter = FIRST_PROBE_SECONDS;
-    }
-    this.videos = Math.min(this.videos + 1, this.most);
-    this.#probing = true;
+  #probe(offered: number): void {
+    this.#probing = this.videos < offered;
     this.#calm = 0;
+    if (this.#probing) {
+      this.videos += 1;
+      return;
+    }
+    // The link has carried all there is for a while.
+    this.videos = this.most;
+    this.#probeAfter = FIRST_PROBE_SECONDS;
   }
 }

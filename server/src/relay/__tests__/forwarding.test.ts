@@ -135,6 +135,7 @@ describe('a downlink', () => {
     'sheds videos at %o, then probes its way back',
     link => {
       const downlink = new Downlink(7);
+      seconds(10, downlink);
       expect(seconds(6, downlink, link)).toEqual([7, 3, 3, 1, 1, 0]);
       expect(seconds(8, downlink)).toEqual([0, 0, 0, 1, 1, 1, 1, 2]);
       expect(seconds(20, downlink).at(-1)).toBe(7);
