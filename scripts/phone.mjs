@@ -5,11 +5,10 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { root } from './cached.mjs';
 
-const {
-  HOST = '0.0.0.0',
-  PORT = '3000',
-  PAIRING_SECRET = randomBytes(24).toString('base64url'),
-} = process.env;
+const HOST = process.env.HOST || '0.0.0.0';
+const PORT = process.env.PORT || '3000';
+const PAIRING_SECRET =
+  process.env.PAIRING_SECRET || randomBytes(24).toString('base64url');
 
 const mobile = join(root, 'mobile');
 const expo = createRequire(join(mobile, 'package.json')).resolve(
