@@ -1,5 +1,5 @@
 import type { Me } from '@lvm/core';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, gt, ne, or } from 'drizzle-orm';
 import { revokeAllSessions } from '../auth/sessions';
 import { removeClip } from '../clips';
 import { cancelKnocks } from '../knocks/cancel';
@@ -8,18 +8,32 @@ import type { Platform, Scope, Tx } from '../platform/platform';
 import { transact } from '../platform/transact';
 import { toMe } from '../profiles/me';
 import { removeFromRooms } from '../rooms';
-import { clips, sparks, users, type Member } from '../schema';
+import { clips, knocks, sparks, users, type Member } from '../schema';
 import { endSparksOf, otherIn } from '../sparks';
 import { sparkOf } from '../sparks/active';
 import { endTeamsOf } from '../teams';
+
+/** Visits only the Sparks that have a Knock still running. */
+async function cancelKnocksOf(tx: Tx, id: string): Promise<void> {
+  const running = await tx.db
+    .selectDistinct({ sparkId: knocks.sparkId })
+    .from(knocks)
+    .where(
+      and(
+        or(eq(knocks.fromUserId, id), eq(knocks.toUserId, id)),
+        or(eq(knocks.status, 'sent'), gt(knocks.expiresAt, tx.now))
+      )
+    );
+  for (const { sparkId } of running) await cancelKnocks(tx, sparkId);
+}
 
 /** Ends everything at once. What a report may still need waits for the purge. */
 async function closeAccount(tx: Tx, id: string): Promise<Member> {
   await endTeamsOf(tx, id);
   for (const spark of await endSparksOf(tx, id)) {
-    await cancelKnocks(tx, spark.id);
     tx.emit(otherIn(spark, id), 'person:hidden', { id });
   }
+  await cancelKnocksOf(tx, id);
   await removeFromRooms(tx, id);
   const shown = await tx.db
     .select({ id: clips.id })
