@@ -8,7 +8,7 @@ import { processClip } from './pipeline';
 import { purgeDueClips } from './purge';
 import { COPY_CLIP, requeueLapsed, TRANSCODE_CLIP } from './queue';
 import type { Scorer } from './scorer';
-import { ModelScreening } from './screening';
+import { modelScreening, type ModelScreening } from './screening';
 import { readClip } from './status';
 import { ERASE_FILES, eraseFiles } from './storage';
 import { toolsOf } from './tools';
@@ -34,7 +34,7 @@ export function clipsFeature(parts: ClipsParts): Feature {
     async register(api) {
       const { platform } = api;
       const { config, jobs } = platform;
-      models = new ModelScreening(platform.log);
+      models = modelScreening(platform.log);
       const tools = {
         engine: parts.ffmpeg ?? chooseEngine(config),
         scorer: parts.scorer ?? models.score,

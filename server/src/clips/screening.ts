@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { execa, type ResultPromise } from 'execa';
 import type { Logger } from 'pino';
 import { childPath } from '../platform/paths';
@@ -18,7 +19,7 @@ const OPTIONS = {
 type Child = ResultPromise<typeof OPTIONS>;
 
 /** nsfwjs in a child process that stays up between clips, and is replaced if it dies. */
-export class ModelScreening {
+class Lane {
   #child?: Child;
   #last: Promise<unknown> = Promise.resolve();
   #stopped = false;
@@ -75,4 +76,26 @@ export class ModelScreening {
     this.#child = child;
     return child;
   }
+}
+
+export type ModelScreening = Pick<Lane, 'warm' | 'score' | 'stop'>;
+
+/** The model uses one core and is most of a copied clip's wait, so two lanes share its frames. */
+export function modelScreening(log: Logger): ModelScreening {
+  const length = availableParallelism() >= 4 ? 2 : 1;
+  const lanes = Array.from({ length }, () => new Lane(log));
+  return {
+    warm: () => lanes.forEach(lane => lane.warm()),
+    async score(frames) {
+      const scores = lanes
+        .slice(0, frames.length)
+        .map((lane, turn) =>
+          lane.score(frames.filter((_, at) => at % length === turn))
+        );
+      return Math.max(...(await Promise.all(scores)));
+    },
+    async stop() {
+      await Promise.all(lanes.map(lane => lane.stop()));
+    },
+  };
 }

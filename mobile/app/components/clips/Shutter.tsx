@@ -71,7 +71,12 @@ export function Shutter({
   return (
     <View style={styles.shutter}>
       {markSec !== undefined && (
-        <AppText variant='label' color={pastMark ? 'gold' : 'onVideo'} center>
+        <AppText
+          variant='label'
+          color={pastMark ? 'gold' : 'onVideo'}
+          center
+          style={[styles.note, { backgroundColor: colors.glass }]}
+        >
           {pastMark
             ? t('clips.pastMark')
             : t('clips.mark', { seconds: markSec })}
@@ -129,6 +134,11 @@ export function Shutter({
 
 const styles = StyleSheet.create({
   shutter: { alignItems: 'center', gap: SPACE.md },
+  note: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.card,
+  },
   button: { borderRadius: RADIUS.round },
   disc: { width: 66, height: 66, borderRadius: RADIUS.round },
   square: { width: 34, height: 34, borderRadius: RADIUS.control },
