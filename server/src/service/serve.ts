@@ -20,6 +20,18 @@ function explainListenFailure(
   );
 }
 
+const parent = process.ppid;
+
+function toldToStop(env: Environment): Promise<unknown> {
+  return new Promise(stop => {
+    // Not `once`: under npm, Ctrl-C arrives twice.
+    process.on('SIGINT', stop).on('SIGTERM', stop);
+    if (!env.npm_lifecycle_event) return;
+    // npm passes a signal only to its shell, which dies and leaves us behind.
+    setInterval(() => process.ppid !== parent && stop(null), 200).unref();
+  });
+}
+
 /** Runs the server until the process is told to stop. */
 export async function serve(env: Environment): Promise<void> {
   const config = readConfig(env);
@@ -31,10 +43,8 @@ export async function serve(env: Environment): Promise<void> {
   const { url, platform, close } =
     await startServer(config).catch(explainListenFailure);
   const { log } = platform;
-  // Not `once`: under npm, Ctrl-C arrives twice.
-  const told = new Promise(resolve =>
-    process.on('SIGINT', resolve).on('SIGTERM', resolve)
-  );
+  const told = toldToStop(env);
+  // The Redis adapter and the job queue leave failed writes unhandled in an outage.
   process.on('unhandledRejection', err =>
     log.error({ err }, 'Work failed unseen')
   );
