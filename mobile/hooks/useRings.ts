@@ -29,10 +29,14 @@ function openRoomId(): string | undefined {
   return params && 'roomId' in params ? String(params.roomId) : undefined;
 }
 
+function currentScreen(): RouteName {
+  return navigationRef.getCurrentRoute()?.name as RouteName;
+}
+
 /** A member is in one room at a time, so this takes the place of any other. */
 export function enterRoom(roomId: string, live: boolean): void {
   const open = openRoomId();
-  if (open === roomId) return;
+  if (open === roomId && currentScreen() === 'Room') return;
   const go = open === undefined ? StackActions.push : StackActions.popTo;
   navigationRef.dispatch(go('Room', { roomId, live }));
 }
@@ -43,9 +47,8 @@ function consentsTo(store: AppStore, { reason, knockId }: Ring): boolean {
 }
 
 function isFree(): boolean {
-  const here = navigationRef.getCurrentRoute()?.name as RouteName;
   const inApp = AppState.currentState !== 'background';
-  return inApp && !BUSY.includes(here) && openRoomId() === undefined;
+  return inApp && !BUSY.includes(currentScreen()) && openRoomId() === undefined;
 }
 
 /** Takes the sender of an accepted Knock into the room, and offers every other call. */

@@ -42,7 +42,8 @@ export class RelayProcess {
     const child = fork(childPath('relay'), [JSON.stringify(this.settings)], {
       // It reads strangers' packets, so it is given none of the server's secrets.
       env: {},
-      execArgv: [],
+      // A small young heap hands packets' memory back soon.
+      execArgv: ['--max-semi-space-size=2'],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
     this.#waiting = [];

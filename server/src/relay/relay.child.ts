@@ -9,6 +9,8 @@ const REVIEW_MS = 1000;
 const die = (): void => void process.kill(process.pid, 'SIGKILL');
 process.on('disconnect', die);
 if (!process.connected) die();
+// Ctrl-C reaches the whole group, and the server then stops its relays itself.
+process.on('SIGINT', () => undefined);
 
 const settings = JSON.parse(process.argv[2] ?? '') as RelaySettings;
 const endpoint = await openEndpoint(settings);
