@@ -40,7 +40,10 @@ async function use(url) {
   const json = async (...args) => (await call(...args)).json();
 
   const page = await (await call('/')).text();
-  const script = await (await call(/src="(.+?\.js)"/.exec(page)[1])).text();
+  const bundle = await call(/src="(.+?\.js)"/.exec(page)[1]);
+  assert.match(bundle.headers.get('cache-control'), /immutable/);
+  assert.match(bundle.headers.get('content-encoding'), /br|gzip/);
+  const script = await bundle.text();
   const assets = script.match(/(?<=")\/assets\/[^"]+\.ttf(?=")/g);
   await Promise.all(assets.map(path => call(path)));
 

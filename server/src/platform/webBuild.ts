@@ -18,6 +18,7 @@ export async function serveWebBuild(app: FastifyInstance): Promise<void> {
     setHeaders(response, path) {
       const lasting = HASHED_NAME.test(basename(path));
       response.setHeader('cache-control', lasting ? FOR_GOOD : 'no-cache');
+      response.setHeader('vary', 'accept-encoding');
     },
   });
   app.setNotFoundHandler((request, reply) => {
