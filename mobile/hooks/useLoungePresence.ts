@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { serverNow } from '../services/serverClock';
 import { useAppDispatch } from '../store/hooks';
 import { lounge } from '../store/loungeState';
+import { useForeground } from './useForeground';
 
 export interface LoungePresence {
   /** In front of the member, with nothing over it. */
@@ -12,19 +12,10 @@ export interface LoungePresence {
   visible: boolean;
 }
 
-function watchAppState(changed: () => void): () => void {
-  const subscription = AppState.addEventListener('change', changed);
-  return () => subscription.remove();
-}
-
-const inForeground = (): boolean =>
-  AppState.currentState !== 'background' &&
-  AppState.currentState !== 'inactive';
-
 export function useLoungePresence(): LoungePresence {
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
-  const foreground = useSyncExternalStore(watchAppState, inForeground);
+  const foreground = useForeground();
   const behindSheet = useNavigationState(
     ({ routes }) => routes.length === 2 && routes[1]?.name === 'Report'
   );

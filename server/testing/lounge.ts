@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { statSync } from 'node:fs';
+import { sql } from 'drizzle-orm';
+import { packagePath } from '../src/platform/paths';
 
 /**
  * Has the Lounge hand `author`'s clip to `viewer`, through the author's share
@@ -26,4 +29,40 @@ export async function watch(viewer, count = Infinity) {
     if (!moments.length || (await view(viewer, moments)).viewsLeft === 0) break;
   }
   return seen;
+}
+
+/**
+ * Fills the Lounge with authors who never sign in, every `plusEvery`th with Plus.
+ * They are named `Sample Plus <n>` or `Sample Free <n>`, and share one sample's files.
+ */
+export async function seedAuthors(server, count, options = {}) {
+  const { plusEvery = 0, sample = 'record', durationSec = 4 } = options;
+  const size = file =>
+    statSync(packagePath(`server/assets/samples/${sample}/${file}`)).size;
+  const now = server.platform.clock.now().toISOString();
+  await server.db.execute(sql`
+    with drafted as materialized (
+      select n, gen_random_uuid() as id, gen_random_uuid() as clip_id,
+             n % nullif(${plusEvery}::int, 0) = 0 as plus
+      from generate_series(1, ${count}::int) n
+    ), made as (
+      insert into users (id, display_name, birth_date, timezone, created_at,
+                         plus_until, live_clip_id)
+      select id, case when plus then 'Sample Plus ' else 'Sample Free ' end || n,
+             '1995-05-20', 'UTC', ${now},
+             case when plus then timestamptz '2100-01-01' end, clip_id
+      from drafted
+    ), filmed as (
+      insert into clips (id, owner_id, kind, duration_sec, status, created_at,
+                         sample_name, video_bytes, poster_bytes)
+      select clip_id, id, 'lounge', ${durationSec}, 'live', ${now},
+             ${sample}, ${size('video.mp4')}, ${size('poster.jpg')}
+      from drafted
+    )
+    insert into lounge_tickets (owner_id) select id from drafted order by n`);
+}
+
+/** Takes every author out of the draw, so that tests on one server do not meet. */
+export function emptyLounge(server) {
+  return server.db.execute(sql`truncate lounge_tickets restart identity`);
 }

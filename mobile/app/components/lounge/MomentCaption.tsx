@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { FONT, SPACE } from '../../../constants/theme';
 import { t } from '../../../locales';
 import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
 import { Pill } from '../Pill';
 import { TeamBadge } from '../teams/TeamBadge';
 import { RAIL_WIDTH } from './RailButton';
@@ -13,12 +14,33 @@ interface MomentCaptionProps {
   style?: StyleProp<ViewStyle>;
 }
 
+function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={13} color='onVideo' />
+      </View>
+      <AppText color='onVideo' numberOfLines={3} style={styles.shrinks}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 export function MomentCaption({
   moment: { author, team },
   style,
 }: MomentCaptionProps): ReactElement {
   return (
     <View style={[styles.caption, style]}>
+      {author.sample && (
+        <Pill
+          label={t('common.sample')}
+          fill='gold'
+          color='onGold'
+          style={styles.tag}
+        />
+      )}
       {team && <TeamBadge partner={team.partner} />}
       <View style={styles.line}>
         <AppText
@@ -40,39 +62,23 @@ export function MomentCaption({
           {author.age}
         </AppText>
       </View>
-      {!!author.interest && (
-        <AppText color='onVideo' numberOfLines={3} style={styles.interest}>
-          {author.interest}
-        </AppText>
-      )}
-      {(!!author.gender || author.sample) && (
-        <View style={styles.line}>
-          {!!author.gender && (
-            <Pill
-              label={author.gender}
-              fill='glass'
-              color='onVideo'
-              style={styles.shrinks}
-            />
-          )}
-          {author.sample && (
-            <Pill label={t('common.sample')} fill='gold' color='onGold' />
-          )}
-        </View>
-      )}
+      {!!author.gender && <Fact icon='user' text={author.gender} />}
+      {!!author.interest && <Fact icon='commenting' text={author.interest} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   caption: {
-    gap: SPACE.sm,
+    gap: 6,
     paddingStart: SPACE.lg,
     paddingEnd: RAIL_WIDTH + SPACE.lg,
   },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
   large: { fontSize: 26, lineHeight: 32 },
   age: { fontFamily: FONT.regular },
-  interest: { alignSelf: 'flex-start' },
+  tag: { alignSelf: 'flex-start' },
+  fact: { flexDirection: 'row', gap: SPACE.sm },
+  icon: { width: 14, paddingTop: SPACE.xs, alignItems: 'center' },
   shrinks: { flexShrink: 1 },
 });

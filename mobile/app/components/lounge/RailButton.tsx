@@ -26,10 +26,11 @@ export function RailButton({
   onPress,
   children,
 }: PropsWithChildren<RailButtonProps>): ReactElement {
+  const colors = useColors();
   const disc = {
     width: size,
     height: size,
-    backgroundColor: useColors()[fill],
+    backgroundColor: colors[fill],
   };
   return (
     <Tappable
@@ -44,6 +45,7 @@ export function RailButton({
         color='onVideo'
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
+        style={[styles.caption, { textShadowColor: colors.video }]}
       >
         {caption}
       </AppText>
@@ -53,6 +55,8 @@ export function RailButton({
 
 const styles = StyleSheet.create({
   button: { width: RAIL_WIDTH, alignItems: 'center', gap: SPACE.xs },
+  // The upper buttons stand above the scrim.
+  caption: { textShadowRadius: 4, textShadowOffset: { width: 0, height: 1 } },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
