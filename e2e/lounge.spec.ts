@@ -67,7 +67,7 @@ test('acceptance check 3: the 60th clip is followed by the upsell, which lifts a
   await swipe(page);
   await expect(page.getByText("You've seen today's 60 clips")).toBeVisible();
   await expect(
-    page.getByText(/return at midnight, in 03:(30|29)/)
+    page.getByText(/return at midnight, in 3 h (30|29) min/)
   ).toBeVisible();
   await expect(button(page, 'Get Plus')).toBeVisible();
   expect(await players(page)).toEqual([]);
@@ -93,7 +93,7 @@ test('acceptance check 5: with 50 Likes used, Like is disabled and says why', as
 
   await expect(button(page, 'Like, 0 left')).toBeDisabled();
   await expect(
-    page.getByText(/used today's 50 Likes. More in 03:/)
+    page.getByText(/used today's 50 Likes. More in 3 h/)
   ).toBeVisible();
   await button(page, /^Pause/).click();
   await shot(page, 'lounge-like-limit');

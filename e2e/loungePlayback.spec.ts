@@ -8,6 +8,7 @@ import {
   playing,
   ring,
   shelved,
+  signInAs,
   untilPlaying,
   viewsLeft,
 } from './lounge/helpers';
@@ -19,7 +20,6 @@ const lineup = async viewer => (await viewer.get('/v1/lounge')).moments;
 
 test('a browser that blocks sound plays muted, with a sound button', async ({
   server,
-  openAs,
   playwright,
 }) => {
   await seedAuthors(server, 2, { sample: 'city', durationSec: 10 });
@@ -27,9 +27,11 @@ test('a browser that blocks sound plays muted, with a sound button', async ({
   options.args.push('--autoplay-policy=document-user-activation-required');
   const inBrowser = await playwright.chromium.launch(options);
   const viewer = await server.signUp();
-  const page = await openAs(viewer, '/', { inBrowser });
+  // Whatever looks into a page counts as a tap, the fixture's socket watch too.
+  const page = await inBrowser.newPage();
+  await signInAs(page, viewer);
+  await page.goto(server.url);
 
-  // Looking into the page counts as a tap, so the server is asked first.
   await expect.poll(() => viewsLeft(viewer)).toBe(59);
   await expect.poll(() => playing(page)).toMatchObject([{ muted: true }]);
   await expect(ring(page)).toHaveText(/^\d$/);

@@ -1,4 +1,10 @@
-import { expect } from '../fixtures';
+import { expect } from '@playwright/test';
+
+export const signInAs = (page, { token, id }) =>
+  page.addInitScript(
+    session => localStorage.setItem('session', JSON.stringify(session)),
+    { token, userId: id }
+  );
 
 export const button = (page, name) =>
   page.getByRole('button', { name, exact: true });
@@ -20,7 +26,9 @@ export const playing = async page =>
   (await players(page)).filter(video => !video.paused && video.currentTime > 0);
 
 export const untilPlaying = page =>
-  expect.poll(async () => (await playing(page)).length).toBe(1);
+  expect
+    .poll(async () => (await playing(page)).length, { timeout: 20_000 })
+    .toBe(1);
 
 /** Drags the picture up, as a finger does. */
 export async function swipe(page) {

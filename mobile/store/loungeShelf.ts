@@ -119,6 +119,7 @@ listen({
 listen({
   predicate: (_action, state, before) =>
     state.lounge !== before.lounge ||
+    state.session !== before.session ||
     selectOnline(state) !== selectOnline(before),
   effect: () => stocker?.sync(),
 });

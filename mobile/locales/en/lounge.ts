@@ -31,6 +31,7 @@ export const lounge = {
     needsClipTitle: 'Record your clip first',
     needsClipBody: 'People need to see you before they can Like you back.',
   },
+  wait: { long: '%{hours} h %{minutes} min', short: '%{minutes} min' },
   record: 'Record my clip',
   getPlus: 'Get Plus',
   ownClip: {

@@ -15,16 +15,36 @@ const ONE_IN = 5;
 const LIKES_READ = 1000;
 const LIKES_WEIGHED = 100;
 
+/** Two different places in a run of five, which only the server can tell. */
+function placesIn(visit: Visit, run: number): [number, number] {
+  const which = `${visit.day.getTime()}:${run}`;
+  const secret = sign(visit.platform.key, 'admirer', visit.viewerId, which);
+  const lot = Buffer.from(secret, 'base64url').readUInt32BE();
+  const step = 1 + (Math.floor(lot / ONE_IN) % (ONE_IN - 1));
+  return [lot % ONE_IN, (lot + step) % ONE_IN];
+}
+
 /**
- * Whether the viewer's `nth` clip of the day goes to someone who Liked them.
- * One in each run of five does, at a place that only the server can tell.
+ * Which of the next `count` clips go to someone who Liked the viewer: one in
+ * each run of five. A second makes up for a run that had none, so clips fetched
+ * ahead cost a Like no chances, and the day's share is still at most a fifth.
  */
-export function isAdmirersTurn(visit: Visit, nth: number): boolean {
-  const run = `${visit.day.getTime()}:${Math.floor(nth / ONE_IN)}`;
-  const secret = sign(visit.platform.key, 'admirer', visit.viewerId, run);
-  return (
-    Buffer.from(secret, 'base64url').readUInt32BE() % ONE_IN === nth % ONE_IN
-  );
+export function admirersTurns(
+  visit: Visit,
+  soFar: { handed: number; admirers: number },
+  count: number
+): boolean[] {
+  let given = soFar.admirers;
+  return Array.from({ length: count }, (_, step) => {
+    const nth = soFar.handed + step;
+    const run = Math.floor(nth / ONE_IN);
+    const [usual, spare] = placesIn(visit, run);
+    const place = nth % ONE_IN;
+    const turn =
+      (place === usual && given <= run) || (place === spare && given < run);
+    if (turn) given += 1;
+    return turn;
+  });
 }
 
 /** Those who Liked the viewer and have not been shown since, in drawing order. */
@@ -47,10 +67,11 @@ export async function waitingAdmirers(visit: Visit): Promise<Candidate[]> {
     )
     .limit(LIKES_WEIGHED);
   const ids = waiting.map(like => like.authorId);
-  return weightedShuffle(
-    visit,
-    await candidatesAmong(visit, ids, newToday(visit))
-  );
+  const showable = await candidatesAmong(visit, ids, newToday(visit));
+  return weightedShuffle(visit, showable).map(one => ({
+    ...one,
+    admirer: true,
+  }));
 }
 
 /** The viewer has now seen these members: their Likes have had their chance. */

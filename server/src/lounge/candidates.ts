@@ -19,6 +19,8 @@ export interface Candidate {
   plusUntil: Date | null;
   teamId: string | null;
   partnerId: string | null;
+  /** Chosen for having Liked the viewer. */
+  admirer?: boolean;
 }
 
 /** SQL: every exclusion that holds however the author was found. */

@@ -54,7 +54,9 @@ export async function stillOnOffer(visit: Visit): Promise<Candidate[]> {
 export interface Ledger {
   /** How many clips were handed out today. */
   handed: number;
-  /** Which of those are not viewed yet. */
+  /** How many of those went to someone who had Liked the viewer. */
+  admirers: number;
+  /** Which of them are not viewed yet. */
   unviewedIds: string[];
   /** How many of the unviewed the viewer has Liked, and so has used all the same. */
   liked: number;
@@ -65,6 +67,7 @@ export async function todaysLedger(visit: Visit): Promise<Ledger> {
   const rows = await visit.db
     .select({
       handed: sql<number>`count(*)::int`,
+      admirers: sql<number>`(count(*) filter (where ${handouts.admirer}))::int`,
       unviewedIds: sql<
         string[]
       >`coalesce(array_agg(${handouts.clipId}::text) filter (where ${unviewed}), '{}')`,
@@ -86,15 +89,18 @@ export async function handOut(visit: Visit, page: Candidate[]): Promise<void> {
   await visit.db
     .insert(handouts)
     .values(
-      page.map(({ clipId, authorId, teamId, partnerId }, position) => ({
-        ...fresh,
-        viewerId,
-        clipId,
-        authorId,
-        teamId,
-        partnerId,
-        position,
-      }))
+      page.map(
+        ({ clipId, authorId, teamId, partnerId, admirer }, position) => ({
+          ...fresh,
+          viewerId,
+          clipId,
+          authorId,
+          teamId,
+          partnerId,
+          admirer,
+          position,
+        })
+      )
     )
     .onConflictDoUpdate({
       target: [handouts.viewerId, handouts.clipId],
@@ -103,6 +109,7 @@ export async function handOut(visit: Visit, page: Candidate[]): Promise<void> {
         teamId: sql`excluded.team_id`,
         partnerId: sql`excluded.partner_id`,
         position: sql`excluded.position`,
+        admirer: sql`${handouts.admirer} or excluded.admirer`,
       },
     });
 }

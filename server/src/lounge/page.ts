@@ -11,7 +11,7 @@ import { found, Refusal } from '../platform/refusal';
 import { readPeople } from '../profiles/people';
 import { limitsOf } from '../profiles/usage';
 import { clips, type Member } from '../schema';
-import { isAdmirersTurn, waitingAdmirers } from './admirers';
+import { admirersTurns, waitingAdmirers } from './admirers';
 import { candidatesAmong, type Candidate, type Visit } from './candidates';
 import {
   handOut,
@@ -26,21 +26,17 @@ import { shareLinkOwner } from './shareLink';
 /** How many clips a day, beyond the allowance, stand in for unusable ones. */
 const REPLACEMENTS = 10;
 
-/** `count` authors not handed out yet today, following the day's first `handed`. */
+/** Authors not handed out yet today, one for each of `turns`: true asks for an admirer. */
 async function newAuthors(
   visit: Visit,
   lineup: Lineup,
-  count: number,
-  handed: number
+  turns: boolean[]
 ): Promise<Candidate[]> {
-  const turns = Array.from({ length: count }, (_, step) =>
-    isAdmirersTurn(visit, handed + step)
-  );
   const places = turns.filter(Boolean).length;
   const admirers = places
     ? lineup.admit(await waitingAdmirers(visit), places)
     : [];
-  const others = await drawLots(visit, lineup, count - admirers.length);
+  const others = await drawLots(visit, lineup, turns.length - admirers.length);
   return turns.flatMap(
     turn =>
       (turn ? admirers.shift() : undefined) ??
@@ -92,7 +88,8 @@ async function choose(
   const shared = page.length > 0;
   offer(onOffer, allowed);
   const room = Math.max(0, Math.min(size - page.length, allowed - handed));
-  page.push(...(await newAuthors(visit, lineup, room, handed)));
+  const turns = admirersTurns(visit, { ...ledger, handed }, room);
+  page.push(...(await newAuthors(visit, lineup, turns)));
   return { page, shared };
 }
 

@@ -29,6 +29,8 @@ export const handouts = pgTable(
     position: smallint().notNull().default(0),
     viewedAt: time(),
     unplayable: boolean().notNull().default(false),
+    /** It was chosen because its author had Liked the viewer. */
+    admirer: boolean().notNull().default(false),
   },
   table => [
     primaryKey({ columns: [table.viewerId, table.clipId] }),

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   tag: { alignSelf: 'flex-start' },
   fact: { flexDirection: 'row', gap: SPACE.sm },
   icon: { width: 14, paddingTop: SPACE.xs, alignItems: 'center' },
-  shrinks: { flexShrink: 1 },
+  shrinks: { flexShrink: 1, minWidth: 0 },
 });

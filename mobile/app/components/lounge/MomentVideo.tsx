@@ -6,18 +6,11 @@ import {
   type MomentPlayback,
 } from '../../../hooks/useMomentPlayer';
 
+/** Clear until its first frame, so that the poster behind it shows. */
 export function MomentVideo(playback: MomentPlayback): ReactElement {
   // A download that finishes later must not restart the player.
   const [uri] = useState(playback.uri);
-  const [pictured, setPictured] = useState(false);
-  const { player, viewRef } = useMomentPlayer({
-    ...playback,
-    uri,
-    onMoving(moving) {
-      if (moving) setPictured(true);
-      playback.onMoving(moving);
-    },
-  });
+  const { player, viewRef } = useMomentPlayer({ ...playback, uri });
   return (
     <VideoView
       ref={viewRef}
@@ -28,13 +21,11 @@ export function MomentVideo(playback: MomentPlayback): ReactElement {
       playsInline
       // Android's default surface neither slides nor lets the poster show through.
       surfaceType='textureView'
-      onFirstFrameRender={() => setPictured(true)}
-      style={[styles.video, !pictured && styles.blank]}
+      style={styles.video}
     />
   );
 }
 
 const styles = StyleSheet.create({
   video: { position: 'absolute', width: '100%', height: '100%' },
-  blank: { opacity: 0 },
 });

@@ -153,13 +153,14 @@ describe('a Team', () => {
 });
 
 describe('those who Liked the viewer', () => {
-  async function admired(count) {
+  async function admired(count, { heldBefore = 0 } = {}) {
     const [viewer] = await filmed(server, 1);
     const fans = await filmed(server, count);
-    for (const fan of fans) await like(fan, await meet(fan, viewer));
     // With no tickets, the fans can come only through their Likes.
     await emptyLounge(server);
     await seedAuthors(server, 100);
+    if (heldBefore) await viewer.get(`/v1/lounge?limit=${heldBefore}`);
+    for (const fan of fans) await like(fan, await meet(fan, viewer));
     const ids = fans.map(fan => fan.id);
     return { viewer, isFan: moment => ids.includes(moment.author.id) };
   }
@@ -175,6 +176,11 @@ describe('those who Liked the viewer', () => {
     expect(new Set(places.map(at => at % 5)).size).toBeGreaterThan(1);
     const shapes = seen.map(m => Object.keys({ ...m, ...m.author }).join());
     expect(new Set(shapes).size).toBe(1);
+  });
+
+  it('lose no chances to clips that were fetched before they Liked', async () => {
+    const { viewer, isFan } = await admired(14, { heldBefore: 20 });
+    expect((await watch(viewer)).filter(isFan)).toHaveLength(12);
   });
 
   it('keep their chance until they are seen, and then lose it', async () => {
