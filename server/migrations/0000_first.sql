@@ -86,6 +86,7 @@ CREATE TABLE "handouts" (
 	"position" smallint DEFAULT 0 NOT NULL,
 	"viewed_at" timestamp (3) with time zone,
 	"unplayable" boolean DEFAULT false NOT NULL,
+	"admirer" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "handouts_viewer_id_clip_id_pk" PRIMARY KEY("viewer_id","clip_id")
 );
 --> statement-breakpoint

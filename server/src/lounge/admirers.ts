@@ -40,8 +40,8 @@ export function admirersTurns(
     const run = Math.floor(nth / ONE_IN);
     const [usual, spare] = placesIn(visit, run);
     const place = nth % ONE_IN;
-    const turn =
-      (place === usual && given <= run) || (place === spare && given < run);
+    const due = run + (place >= usual ? 1 : 0);
+    const turn = (place === usual || place === spare) && given < due;
     if (turn) given += 1;
     return turn;
   });

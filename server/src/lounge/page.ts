@@ -12,6 +12,7 @@ import { readPeople } from '../profiles/people';
 import { limitsOf } from '../profiles/usage';
 import { clips, type Member } from '../schema';
 import { admirersTurns, waitingAdmirers } from './admirers';
+import { beforeSamples } from './beforeSamples';
 import { candidatesAmong, type Candidate, type Visit } from './candidates';
 import {
   handOut,
@@ -86,6 +87,7 @@ async function choose(
   // A shared clip may push out one that was fetched ahead.
   offer(await candidatesAmong(visit, owner), perDay + REPLACEMENTS);
   const shared = page.length > 0;
+  offer(await beforeSamples(visit, onOffer), allowed);
   offer(onOffer, allowed);
   const room = Math.max(0, Math.min(size - page.length, allowed - handed));
   const turns = admirersTurns(visit, { ...ledger, handed }, room);
