@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { execa } from 'execa';
 import { root } from './cached.mjs';
 
@@ -17,7 +18,7 @@ async function pack() {
 }
 
 async function addressOf(server) {
-  for await (const line of server.iterable()) {
+  for await (const line of createInterface(server.stdout)) {
     const address = /ready at (\S+)/.exec(line)?.[1];
     if (address) return address;
   }
