@@ -25,7 +25,7 @@ async function addressOf(server) {
   throw new Error((await server).all);
 }
 
-async function use(url) {
+async function visit(url) {
   async function call(path, { body, token } = {}) {
     const answer = await fetch(url + path, {
       method: body ? 'POST' : 'GET',
@@ -67,7 +67,7 @@ try {
   const options = { env: { PORT: '0' }, reject: false, timeout: 120_000 };
   const server = outside(command, { ...options, all: true });
   try {
-    await use(await addressOf(server));
+    await visit(await addressOf(server));
   } finally {
     server.kill();
     await server;

@@ -14,11 +14,29 @@ export function findChromium() {
   return process.env.CHROMIUM_PATH || installed.find(Boolean);
 }
 
+// This list replaces Playwright's own, so it repeats those that use the network
+// or disturb a test. The first would announce names by multicast.
+const FEATURES_OFF = [
+  'WebRtcHideLocalIpsWithMdns',
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 /** A fake camera and microphone, WebRTC on loopback, and no calls to the outside. */
 export const CHROMIUM_FLAGS = [
   '--use-fake-device-for-media-stream',
   '--use-fake-ui-for-media-stream',
   '--allow-loopback-in-peer-connection',
   '--disable-quic',
-  '--disable-features=WebRtcHideLocalIpsWithMdns',
+  `--disable-features=${FEATURES_OFF.join()}`,
 ];
