@@ -20,7 +20,7 @@ export interface ShareLinkControl {
 
 export function useShareLink(): ShareLinkControl {
   const toast = useToast();
-  const { data, isFetching } = useShareLinkQuery();
+  const { data, isLoading } = useShareLinkQuery();
   const [make, making] = useMakeShareLinkMutation();
   const [revoke, revoking] = useRevokeShareLinkMutation();
   const link = data?.code ? serverUrl(`/?share=${data.code}`) : null;
@@ -33,7 +33,7 @@ export function useShareLink(): ShareLinkControl {
 
   return {
     link,
-    busy: isFetching || making.isLoading || revoking.isLoading,
+    busy: isLoading || making.isLoading || revoking.isLoading,
     make: () => void make().unwrap().catch(toast.error),
     revoke: () => void revoke().unwrap().catch(toast.error),
     // Desktop browsers have no share sheet.
