@@ -13,7 +13,7 @@ import { weightedShuffle } from './lottery';
 const ONE_IN = 5;
 /** Bounds the work for a member whom thousands have Liked. */
 const LIKES_READ = 1000;
-const LIKES_WEIGHED = 100;
+const LIKES_WEIGHED = 40;
 
 /** Two different places in a run of five, which only the server can tell. */
 function placesIn(visit: Visit, run: number): [number, number] {
