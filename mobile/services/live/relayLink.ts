@@ -88,9 +88,11 @@ export class RelayLink {
       else this.streams.set(transceiver.mid, streams[0]);
     });
     peer.addEventListener('connectionstatechange', () => {
-      if (peer.connectionState === 'connected') clearTimeout(this.timer);
-      if (peer.connectionState === 'disconnected') this.failIn(SILENT_FOR_MS);
-      if (peer.connectionState === 'failed') this.fail();
+      const state = peer.connectionState;
+      if (state === 'connected') clearTimeout(this.timer);
+      else if (state === 'connecting') this.failIn(CONNECT_WITHIN_MS);
+      // Even `failed` passes, when it was only the first route tried.
+      else this.failIn(SILENT_FOR_MS);
     });
 
     await peer.setRemoteDescription({ type: 'offer', sdp });
