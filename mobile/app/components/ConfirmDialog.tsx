@@ -46,7 +46,10 @@ export function ConfirmDialog({
     >
       <Backdrop place='center' onPress={onCancel}>
         <ScrollView
-          style={[styles.dialog, { backgroundColor: colors.background, borderColor: colors.line }]}
+          style={[
+            styles.dialog,
+            { backgroundColor: colors.background, borderColor: colors.line },
+          ]}
           contentContainerStyle={styles.content}
         >
           <AppText variant='title' role='heading'>
@@ -73,7 +76,12 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { flexGrow: 0, borderWidth: 1, margin: SPACE.xl, borderRadius: RADIUS.sheet },
+  dialog: {
+    flexGrow: 0,
+    borderWidth: 1,
+    margin: SPACE.xl,
+    borderRadius: RADIUS.sheet,
+  },
   content: { gap: SPACE.sm, padding: SPACE.xl, paddingBottom: SPACE.md },
   confirm: { marginTop: SPACE.md },
 });

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { digest } from '../platform/digest';
 import type { Caller, Identify } from '../platform/feature';
 import type { Scope, Tx } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { memberChannel, sessionChannel } from '../platform/realtime';
 import { unauthenticated } from '../platform/standing';
 import { sessions, users } from '../schema';
@@ -18,13 +19,18 @@ export async function openSession(
   return token;
 }
 
-export const identify: Identify = async (scope, token) => {
-  if (typeof token !== 'string') throw unauthenticated();
-  const [caller] = await scope.db
+const sessionByToken = prepared(db =>
+  db
     .select({ member: users, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, digest(token)));
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+);
+
+export const identify: Identify = async (scope, token) => {
+  if (typeof token !== 'string') throw unauthenticated();
+  const tokenHash = digest(token);
+  const [caller] = await sessionByToken(scope.db).execute({ tokenHash });
   if (!caller || caller.member.status === 'deleted') throw unauthenticated();
   return caller;
 };

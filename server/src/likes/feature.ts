@@ -1,9 +1,10 @@
 import type { LikeRequest, LikeResult } from '@lvm/core';
 import { likeRoutes } from '@lvm/core/wire';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Feature } from '../platform/feature';
 import { once } from '../platform/once';
 import type { Scope } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { notFound } from '../platform/refusal';
 import { transact } from '../platform/transact';
 import { actingDuo } from '../profiles/duo';
@@ -13,16 +14,25 @@ import { readSparks } from '../sparks';
 import { involvedIn } from '../teams';
 import { giveLike } from './give';
 
+const handoutOf = prepared(db =>
+  db
+    .select({ authorId: handouts.authorId, partnerId: handouts.partnerId })
+    .from(handouts)
+    .where(
+      and(
+        eq(handouts.viewerId, sql.placeholder('viewerId')),
+        eq(handouts.clipId, sql.placeholder('clipId'))
+      )
+    )
+);
+
 /** Whom the clip showed when it was last handed out, its author first. */
 async function shownIn(
   scope: Scope,
   viewerId: string,
   clipId: string
 ): Promise<string[]> {
-  const [handout] = await scope.db
-    .select()
-    .from(handouts)
-    .where(and(eq(handouts.viewerId, viewerId), eq(handouts.clipId, clipId)));
+  const [handout] = await handoutOf(scope.db).execute({ viewerId, clipId });
   if (!handout) return [];
   const { authorId, partnerId } = handout;
   return partnerId ? [authorId, partnerId] : [authorId];

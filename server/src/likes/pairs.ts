@@ -1,6 +1,7 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Scope } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { visibleTo } from '../profiles/visibility';
 import { likes, sparks, users } from '../schema';
 import { ofPair } from '../sparks';
@@ -17,13 +18,8 @@ export interface Pair {
 const giver = alias(users, 'giver');
 const back = alias(likes, 'back');
 
-/** Every giver with every receiver, in one query however many there are. */
-export function readPairs(
-  scope: Scope,
-  fromIds: string[],
-  toIds: string[]
-): Promise<Pair[]> {
-  return scope.db
+const pairsOf = prepared(db =>
+  db
     .select({
       fromId: giver.id,
       toId: users.id,
@@ -32,7 +28,13 @@ export function readPairs(
       sparkStatus: sparks.status,
     })
     .from(giver)
-    .innerJoin(users, and(inArray(users.id, toIds), ne(users.id, giver.id)))
+    .innerJoin(
+      users,
+      and(
+        sql`${users.id} = any(${sql.placeholder('toIds')})`,
+        ne(users.id, giver.id)
+      )
+    )
     .leftJoin(
       likes,
       and(eq(likes.fromUserId, giver.id), eq(likes.toUserId, users.id))
@@ -43,6 +45,19 @@ export function readPairs(
     )
     .leftJoin(sparks, ofPair(giver.id, users.id))
     .where(
-      and(inArray(giver.id, fromIds), visibleTo(giver.id, users.id, scope.now))
-    );
+      and(
+        sql`${giver.id} = any(${sql.placeholder('fromIds')})`,
+        visibleTo(giver.id, users.id, sql.placeholder('now'))
+      )
+    )
+);
+
+/** Every giver with every receiver, in one query however many there are. */
+export function readPairs(
+  scope: Scope,
+  fromIds: string[],
+  toIds: string[]
+): Promise<Pair[]> {
+  const now = scope.now.toISOString();
+  return pairsOf(scope.db).execute({ fromIds, toIds, now });
 }

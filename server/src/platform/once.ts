@@ -1,10 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { requests } from '../schema';
 import { digest } from './digest';
 import type { Scope, Tx } from './platform';
+import { prepared } from './prepared';
 import { Refusal } from './refusal';
+
+const KEY = { userId: sql.placeholder('userId'), id: sql.placeholder('id') };
+
+const earlierRequest = prepared(db =>
+  db
+    .select()
+    .from(requests)
+    .where(and(eq(requests.userId, KEY.userId), eq(requests.id, KEY.id)))
+);
+
+const newRequest = prepared(db =>
+  db.insert(requests).values({
+    ...KEY,
+    fingerprint: sql.placeholder('fingerprint'),
+    recordIds: sql.placeholder('recordIds'),
+  })
+);
 
 /**
  * Makes a call with a client-made id safe to repeat. `work` runs the first time
@@ -18,16 +36,13 @@ export async function once(
 ): Promise<string[]> {
   const { callerId: userId, id } = call;
   const fingerprint = digest(JSON.stringify(call.what));
-  const [earlier] = await tx.db
-    .select()
-    .from(requests)
-    .where(and(eq(requests.userId, userId), eq(requests.id, id)));
+  const [earlier] = await earlierRequest(tx.db).execute({ userId, id });
   if (earlier?.fingerprint === fingerprint) return earlier.recordIds;
   if (earlier) {
     throw new Refusal('INVALID_INPUT', 'That id was used for another request.');
   }
   const recordIds = await work();
-  await tx.db.insert(requests).values({ userId, id, fingerprint, recordIds });
+  await newRequest(tx.db).execute({ userId, id, fingerprint, recordIds });
   return recordIds;
 }
 

@@ -1,8 +1,9 @@
-import { DrizzleQueryError, inArray } from 'drizzle-orm';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
 import pg from 'pg';
 import { users, type Member } from '../schema';
 import type { Connection, Db } from './database';
 import { scopeOf, type Platform, type Scope, type Tx } from './platform';
+import { prepared } from './prepared';
 import { found } from './refusal';
 import { requireActive } from './standing';
 
@@ -27,14 +28,17 @@ function mayRetry(error: unknown): boolean {
   );
 }
 
-async function lockMembers(db: Db, ids: string[]): Promise<Member[]> {
-  if (ids.length === 0) return [];
-  return db
+const lockedMembers = prepared(db =>
+  db
     .select()
     .from(users)
-    .where(inArray(users.id, ids))
+    .where(sql`${users.id} = any(${sql.placeholder('ids')})`)
     .orderBy(users.id)
-    .for('no key update');
+    .for('no key update')
+);
+
+async function lockMembers(db: Db, ids: string[]): Promise<Member[]> {
+  return ids.length === 0 ? [] : lockedMembers(db).execute({ ids });
 }
 
 function createTx(

@@ -3,6 +3,7 @@ import { dayEnd } from '@lvm/core/days';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { only } from '../platform/database';
 import type { Scope, Tx } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { Refusal } from '../platform/refusal';
 import { dailyUsage, knockCounts, type Member } from '../schema';
 
@@ -40,24 +41,33 @@ export async function limitsOf(scope: Scope, member: Member): Promise<Limits> {
   return toLimits(member, scope.now, used);
 }
 
+const moreUse = prepared(db =>
+  db
+    .insert(dailyUsage)
+    .values({
+      userId: sql.placeholder('userId'),
+      day: sql.placeholder('day'),
+      loungeViews: sql.placeholder('loungeViews'),
+      likesUsed: sql.placeholder('likesUsed'),
+    })
+    .onConflictDoUpdate({
+      target: [dailyUsage.userId, dailyUsage.day],
+      set: {
+        loungeViews: sql`${dailyUsage.loungeViews} + excluded.lounge_views`,
+        likesUsed: sql`${dailyUsage.likesUsed} + excluded.likes_used`,
+      },
+    })
+    .returning()
+);
+
 async function addUse(
   tx: Tx,
   userId: string,
   day: Date,
   { loungeViews = 0, likesUsed = 0 }: Partial<Used>
 ): Promise<Used> {
-  const rows = await tx.db
-    .insert(dailyUsage)
-    .values({ userId, day, loungeViews, likesUsed })
-    .onConflictDoUpdate({
-      target: [dailyUsage.userId, dailyUsage.day],
-      set: {
-        loungeViews: sql`${dailyUsage.loungeViews} + ${loungeViews}`,
-        likesUsed: sql`${dailyUsage.likesUsed} + ${likesUsed}`,
-      },
-    })
-    .returning();
-  return only(rows);
+  const use = { userId, day, loungeViews, likesUsed };
+  return only(await moreUse(tx.db).execute(use));
 }
 
 /** Charges views to `day`, the day on which their clips were handed out. */

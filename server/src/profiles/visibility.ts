@@ -15,10 +15,14 @@ export function blockBetween(a: MemberRef, b: MemberRef): SQL {
  * SQL: the one answer to "may these two see each other?". The other member is
  * in good standing, and there is no block in either direction.
  */
-export function visibleTo(viewer: MemberRef, other: MemberRef, now: Date): SQL {
+export function visibleTo(
+  viewer: MemberRef,
+  other: MemberRef,
+  now: Date | SQLWrapper
+): SQL {
   return sql`(exists (select from ${users} as u where u.id = ${other}
       and (u.status = 'active' or (u.status = 'suspended'
-        and u.suspended_until <= ${now.toISOString()})))
+        and u.suspended_until <= ${now instanceof Date ? now.toISOString() : now})))
     and not ${blockBetween(viewer, other)})`;
 }
 

@@ -43,14 +43,12 @@ export async function addSamples(tx: Tx): Promise<void> {
       SAMPLE_CLIPS.map(clip => ({ id: randomUUID(), clip, tint }))
     )
     .slice(0, SAMPLE_COUNT);
-  await tx.db
-    .insert(users)
-    .values(
-      cast.map((part, index) => ({
-        ...sampleMember(part, index, tx.now),
-        id: part.id,
-      }))
-    );
+  await tx.db.insert(users).values(
+    cast.map((part, index) => ({
+      ...sampleMember(part, index, tx.now),
+      id: part.id,
+    }))
+  );
   for (const { id, clip } of cast) await addEncodedClip(tx, id, clip);
 }
 

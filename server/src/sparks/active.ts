@@ -17,7 +17,7 @@ export function otherIn(spark: SparkRow, memberId: string): string {
 }
 
 /** SQL: `otherIn`. */
-export function otherThan(memberId: string): SQL {
+export function otherThan(memberId: MemberRef): SQL {
   return sql`case when ${sparks.userAId} = ${memberId}
     then ${sparks.userBId} else ${sparks.userAId} end`;
 }
@@ -29,12 +29,15 @@ export function ofPair(a: MemberRef, b: MemberRef): SQL {
 }
 
 /** SQL: the member is one of the two. */
-export function sparkOf(memberId: string): SQL | undefined {
+export function sparkOf(memberId: MemberRef): SQL | undefined {
   return or(eq(sparks.userAId, memberId), eq(sparks.userBId, memberId));
 }
 
 /** SQL: an active Spark of the member, with someone whom they may see. */
-export function openTo(memberId: string, now: Date): SQL | undefined {
+export function openTo(
+  memberId: MemberRef,
+  now: Date | SQLWrapper
+): SQL | undefined {
   return and(
     sparkOf(memberId),
     eq(sparks.status, 'active'),
@@ -74,8 +77,8 @@ export function activeSparkWith(
 }
 
 /** SQL: now, or just after the last activity if the clock has not passed it. */
-export function nextActivity(now: Date): SQL {
-  return sql`greatest(${now.toISOString()}::timestamptz,
+export function nextActivity(now: string | SQLWrapper): SQL {
+  return sql`greatest(${now}::timestamptz,
     ${sparks.lastActivityAt} + interval '1 millisecond')`;
 }
 
@@ -83,6 +86,6 @@ export function nextActivity(now: Date): SQL {
 export async function touchSpark(tx: Tx, sparkId: string): Promise<void> {
   await tx.db
     .update(sparks)
-    .set({ lastActivityAt: nextActivity(tx.now) })
+    .set({ lastActivityAt: nextActivity(tx.now.toISOString()) })
     .where(eq(sparks.id, sparkId));
 }

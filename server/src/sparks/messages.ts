@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type {
   Message,
   MessageDraft,
@@ -7,8 +8,9 @@ import type {
 import { Id } from '@lvm/core/wire';
 import { and, asc, desc, eq, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { only } from '../platform/database';
-import { once, recordIdFor } from '../platform/once';
+import { once } from '../platform/once';
 import type { Scope, Tx } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { found } from '../platform/refusal';
 import { notify } from '../push/notify';
 import { messages, sparks, type Member, type MessageRow } from '../schema';
@@ -33,38 +35,57 @@ export function toMessage(row: MessageRow): Message {
   };
 }
 
+const SPARK_ID = sql.placeholder('sparkId');
+const SENDER_ID = sql.placeholder('senderId');
+const NOW = sql.placeholder('now');
+
 /** SQL: 1 if the member in this column is the one who receives. */
-function receives(column: SparkSide, senderId: string): SQL {
-  return sql`(${column} <> ${senderId})::int`;
+function receives(column: SparkSide): SQL {
+  return sql`(${column} <> ${SENDER_ID})::int`;
 }
+
+// The Spark's row lock puts both sides' messages in one order.
+const countMessage = prepared(db =>
+  db
+    .update(sparks)
+    .set({
+      lastActivityAt: nextActivity(NOW),
+      unreadA: sql`${sparks.unreadA} + ${receives(sparks.userAId)}`,
+      unreadB: sql`${sparks.unreadB} + ${receives(sparks.userBId)}`,
+    })
+    .where(and(eq(sparks.id, SPARK_ID), openTo(SENDER_ID, NOW)))
+    .returning()
+);
+
+const insertMessage = prepared(db =>
+  db
+    .insert(messages)
+    .values({
+      id: sql.placeholder('id'),
+      sparkId: SPARK_ID,
+      senderId: SENDER_ID,
+      body: sql.placeholder('body'),
+      createdAt: sql.placeholder('createdAt'),
+    })
+    .onConflictDoNothing()
+    .returning()
+);
 
 async function store(
   tx: Tx,
   sender: Member,
   { id, sparkId, body }: MessageDraft
 ): Promise<Message> {
-  // The Spark's row lock puts both sides' messages in one order.
-  const [touched] = await tx.db
-    .update(sparks)
-    .set({
-      lastActivityAt: nextActivity(tx.now),
-      unreadA: sql`${sparks.unreadA} + ${receives(sparks.userAId, sender.id)}`,
-      unreadB: sql`${sparks.unreadB} + ${receives(sparks.userBId, sender.id)}`,
-    })
-    .where(and(eq(sparks.id, sparkId), openTo(sender.id, tx.now)))
-    .returning();
+  const key = { sparkId, senderId: sender.id };
+  const now = tx.now.toISOString();
+  const [touched] = await countMessage(tx.db).execute({ ...key, now });
   const spark = found(touched);
-  const rows = await tx.db
-    .insert(messages)
-    .values({
-      id: await recordIdFor(tx, messages, id),
-      sparkId,
-      senderId: sender.id,
-      body,
-      createdAt: spark.lastActivityAt,
-    })
-    .returning();
-  const message = toMessage(only(rows));
+  const fields = { ...key, body, createdAt: spark.lastActivityAt };
+  const insertAs = (id: string): Promise<MessageRow[]> =>
+    insertMessage(tx.db).execute({ ...fields, id });
+  // The client's id, unless another member's message has it already.
+  const [row] = await insertAs(id);
+  const message = toMessage(row ?? only(await insertAs(randomUUID())));
   const readerId = otherIn(spark, sender.id);
   tx.emit(readerId, 'message:new', message);
   tx.emit(sender.id, 'message:new', message);

@@ -23,7 +23,8 @@ const HAIR_IN_FRONT = [
   'M39 96C36 64 54 54 70 54S104 64 101 96C92 90 82 80 78 70C70 84 54 92 39 96Z',
   'M41 90C38 66 54 57 70 57S102 66 99 90C96 82 95 77 92 74C80 78 60 78 48 74C45 77 44 82 41 90Z',
 ];
-const BEARD = 'M41 98C40 124 54 139 70 139S100 124 99 98C96 110 92 113 84 110C78 108 62 108 56 110C48 113 44 110 41 98Z';
+const BEARD =
+  'M41 98C40 124 54 139 70 139S100 124 99 98C96 110 92 113 84 110C78 108 62 108 56 110C48 113 44 110 41 98Z';
 /** How much of each card's countdown ring is left, of a ring 57 long. */
 const RING_LEFT = [42, 24];
 
@@ -59,9 +60,29 @@ export function PortraitCard({ who }: { who: 0 | 1 }): ReactElement {
           <Ellipse cx={70} cy={101} rx={34} ry={7} fill={ART.shade[who]} />
           <Ellipse cx={70} cy={98} rx={29} ry={36} fill={ART.skin[who]} />
           <Path d={HAIR_IN_FRONT[who]} fill={ART.hair[who]} />
-{who === 0 ? [39, 101].map(cx => <Circle key={cx} cx={cx} cy={114} r={6} fill='none' stroke={gold} strokeWidth={2} />) : <Path d={BEARD} fill={ART.hair[who]} />}
+          {who === 0 ? (
+            [39, 101].map(cx => (
+              <Circle
+                key={cx}
+                cx={cx}
+                cy={114}
+                r={6}
+                fill='none'
+                stroke={gold}
+                strokeWidth={2}
+              />
+            ))
+          ) : (
+            <Path d={BEARD} fill={ART.hair[who]} />
+          )}
           <G transform={`translate(${glance} 0)`}>
-<Path d='M53 92Q59 88 64 91M76 91Q81 88 87 92' fill='none' stroke={ART.hair[who]} strokeWidth={2} strokeLinecap='round' />
+            <Path
+              d='M53 92Q59 88 64 91M76 91Q81 88 87 92'
+              fill='none'
+              stroke={ART.hair[who]}
+              strokeWidth={2}
+              strokeLinecap='round'
+            />
             <Ellipse cx={59} cy={99} rx={2.4} ry={2.8} fill={ART.ink} />
             <Ellipse cx={81} cy={99} rx={2.4} ry={2.8} fill={ART.ink} />
             <Ellipse cx={70} cy={107} rx={3.6} ry={2.4} fill={ART.shade[who]} />
