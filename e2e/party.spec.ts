@@ -63,3 +63,26 @@ test('acceptance check 10: a Team is refused a room of 7 with "Not enough seats"
     .toMatchObject([{ state: 'present' }, { state: 'present' }]);
   await shot(page, 'party-team-room');
 });
+
+test('someone in a listed room, and a partner, can each be blocked where they appear', async ({
+  server,
+  openAs,
+}) => {
+  await server.setClock('2030-05-01T20:30:00Z');
+  const [ana, bo, cy] = await named(server, 'Ana', 'Bo', 'Cy');
+  await makeTeam(server, ana, bo);
+  await enter(cy, await partyRoom(server, [cy]));
+  const party = await openAs(ana, '/party');
+  await expect(party.getByTestId('party-room')).toContainText(['Sample Cy']);
+  await shot(party, 'party-room-with-block');
+  await button(party, 'Block someone in this room').click();
+  await party.getByRole('button', { name: /Block Sample Cy/ }).click();
+  await expect(party.getByTestId('party-room')).toContainText(['New room']);
+
+  const team = await openAs(ana, '/team');
+  await team.waitForLoadState('networkidle');
+  await shot(team, 'team-with-report');
+  await button(team, 'Report or block').click();
+  await button(team, 'Block').click();
+  await expect.poll(async () => (await bo.get('/v1/me')).team).toBeUndefined();
+});

@@ -11,6 +11,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Pill } from '../Pill';
+import { PartyBlockButton } from './PartyBlockButton';
 
 interface PartyRoomCardProps {
   room: Room;
@@ -49,6 +50,7 @@ export function PartyRoomCard({
         {room.status === 'live' && (
           <Pill label={t('party.live')} color='onFill' fill='greenFill' />
         )}
+        {people.length > 0 && <PartyBlockButton people={people} />}
       </View>
       <AppText variant={people.length ? 'strong' : 'body'} numberOfLines={3}>
         {people.length ? namesOf(people) : t('party.beFirst')}
