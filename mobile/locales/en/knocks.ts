@@ -26,7 +26,7 @@ export const knocks = {
   state: {
     screening: 'On its way',
     review: 'Waiting for a moderator to check it',
-    removed: 'Removed by a moderator',
+    removed: 'Clip removed',
     waiting: 'Waiting for an answer · %{timeLeft}',
     yourTurn: 'Waiting for you · %{timeLeft}',
     joinable: "Accepted · you haven't met yet",
@@ -62,7 +62,7 @@ export const knocks = {
     },
     removed: {
       title: 'Your clip was removed',
-      hint: "A moderator found that it breaks the terms, so it can't be watched.",
+      hint: "Either it couldn't be processed, which costs no Knock, or a moderator took it down.",
     },
     joinable: {
       title: '%{name} accepted',

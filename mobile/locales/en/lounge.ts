@@ -36,7 +36,8 @@ export const lounge = {
   getPlus: 'Get Plus',
   ownClip: {
     underReview: 'Your new clip is under review. It shows once it is approved.',
-    removed: 'Your clip was removed for breaking the rules.',
+    removed:
+      "Your clip was removed: it broke the rules, or couldn't be processed.",
     replace: 'Record',
   },
   empty: {

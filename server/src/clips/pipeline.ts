@@ -80,7 +80,10 @@ async function settle(
   // The upload still has its metadata, so it is kept no longer than it is needed.
   await tx.enqueue(ERASE_FILES, { keys: [fileKey(clipId, SOURCE)] });
   if (clip.status !== 'pending' || clip.heldAt) return;
-  if (!outcome) return removeClip(tx, clipId);
+  if (!outcome) {
+    await tx.hook('clipFailed', clip);
+    return removeClip(tx, clipId);
+  }
   const passed = outcome.aiScore !== null && outcome.aiScore < CLIP.reviewScore;
   const heldAt = passed ? null : tx.now;
   const screened = await changeClip(tx, clip, {

@@ -93,7 +93,10 @@ export function decide(
     const approves = action === 'dismiss' && !report;
     if (approves) await approveClip(tx, itemId);
     // A suspension removes the content too, or it would return with the member.
-    if (action !== 'dismiss') await removeContent(tx, item);
+    // A partner's clip is spared: its owner was not the one reported.
+    const spared =
+      action === 'suspend' && clip !== null && clip.ownerId !== subjectId;
+    if (action !== 'dismiss' && !spared) await removeContent(tx, item);
     if (action === 'suspend') await suspend(tx, tx.member(subjectId), days);
     if (report) {
       const status = action === 'dismiss' ? 'dismissed' : 'actioned';

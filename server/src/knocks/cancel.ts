@@ -1,5 +1,6 @@
 import { eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Tx } from '../platform/platform';
+import { returnKnock } from '../profiles/usage';
 import { knocks, type KnockRow } from '../schema';
 import { changeKnocks, joinable, purgeTime } from './life';
 
@@ -26,6 +27,22 @@ export async function cancelKnocks(tx: Tx, sparkId: string): Promise<void> {
 export function cancelKnockOf(tx: Tx, clipId: string): Promise<void> {
   const where = [eq(knocks.clipId, clipId), isSent];
   return endNow(tx, where, { status: 'expired', removed: true });
+}
+
+/** A Knock whose clip could not be processed costs nothing. The sender is locked. */
+export async function refundKnockOf(tx: Tx, clipId: string): Promise<void> {
+  const [knock] = await tx.db
+    .select()
+    .from(knocks)
+    .where(eq(knocks.clipId, clipId));
+  if (knock?.status !== 'sent') return;
+  await returnKnock(
+    tx,
+    tx.member(knock.fromUserId),
+    knock.sparkId,
+    knock.createdAt
+  );
+  tx.emit(knock.fromUserId, 'me:changed', {});
 }
 
 /** An ended Team's open Knocks go on as their senders' own. */

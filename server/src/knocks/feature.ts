@@ -3,7 +3,7 @@ import { knockRoutes } from '@lvm/core/wire';
 import type { Feature } from '../platform/feature';
 import type { Rate } from '../platform/limiter';
 import { acceptKnock, declineKnock, joinKnock, noteMeeting } from './answer';
-import { cancelKnockOf, dropTeam } from './cancel';
+import { cancelKnockOf, dropTeam, refundKnockOf } from './cancel';
 import { deliverKnockOf } from './deliver';
 import { readInbox, readKnock, readTimeline } from './lists';
 import { sendKnock } from './send';
@@ -44,6 +44,7 @@ export function knocksFeature(): Feature {
       clipRemoved: async (tx, { id, kind }) => {
         if (kind === 'knock') await cancelKnockOf(tx, id);
       },
+      clipFailed: (tx, { id }) => refundKnockOf(tx, id),
       teamEnded: (tx, { teamId }) => dropTeam(tx, teamId),
       roomEntered: async (tx, { room, presentIds }) => {
         if (room.sparkId) await noteMeeting(tx, room.sparkId, presentIds);

@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { sign } from '../platform/digest';
 import type { Tx } from '../platform/platform';
+import { visibleTo } from '../profiles/visibility';
 import { likes, shownLikes } from '../schema';
 import {
   candidatesAmong,
@@ -63,7 +64,8 @@ export async function waitingAdmirers(visit: Visit): Promise<Candidate[]> {
       sql`(not exists (select from ${shownLikes} as s where s.like_id = newest.id)
         and not exists (select from ${likes} as back
           where back.from_user_id = ${visit.viewerId}
-            and back.to_user_id = newest.from_user_id)) is true`
+            and back.to_user_id = newest.from_user_id)
+        and ${visibleTo(visit.viewerId, sql`newest.from_user_id`, visit.now)}) is true`
     )
     .limit(LIKES_WEIGHED);
   const ids = waiting.map(like => like.authorId);

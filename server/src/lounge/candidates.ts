@@ -36,6 +36,9 @@ function showable({ viewerId, now }: Visit): SQL {
     and ${visibleTo(viewerId, users.id, now)}
     and (${partnerships.partnerId} is null
       or (${partnerships.partnerId} <> ${viewerId}
+        and not exists (select from ${sparks} as s where s.status = 'ended'
+          and s.user_a_id = least(${viewerId}::uuid, ${partnerships.partnerId})
+          and s.user_b_id = greatest(${viewerId}::uuid, ${partnerships.partnerId}))
         and ${visibleTo(viewerId, partnerships.partnerId, now)}))`;
 }
 

@@ -15,6 +15,8 @@ export interface HookEvents {
   clipLive: ClipRow;
   /** The clip's owner is locked. */
   clipRemoved: ClipRow;
+  /** An upload could not be made to play, and is about to be removed. */
+  clipFailed: ClipRow;
   /** Both partners are locked. */
   teamEnded: { teamId: string; memberIds: string[] };
   /** Someone came in; `presentIds` is everyone who is now there. The room is locked. */

@@ -131,3 +131,22 @@ export async function spendKnock(
     throw new Refusal('KNOCK_LIMIT', message, day);
   }
 }
+
+/** Gives back a Knock to the day on which it was sent. */
+export async function returnKnock(
+  tx: Tx,
+  member: Member,
+  sparkId: string,
+  sentAt: Date
+): Promise<void> {
+  await tx.db
+    .update(knockCounts)
+    .set({ count: sql`greatest(${knockCounts.count} - 1, 0)` })
+    .where(
+      and(
+        eq(knockCounts.userId, member.id),
+        eq(knockCounts.day, dayEnd(member, sentAt)),
+        eq(knockCounts.sparkId, sparkId)
+      )
+    );
+}

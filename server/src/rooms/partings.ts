@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Tx } from '../platform/platform';
 import { roomGuests, roomMembers, rooms } from '../schema';
 import { lockRooms, publish } from './lifecycle';
@@ -67,7 +67,7 @@ export async function releaseTeam(
         inArray(roomGuests.userId, memberIds),
         inArray(roomGuests.byUserId, memberIds),
         eq(roomGuests.reason, 'partner'),
-        isNotNull(roomGuests.rungAt)
+        eq(roomGuests.barred, false)
       )
     )
     .returning();

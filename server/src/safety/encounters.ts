@@ -1,5 +1,15 @@
 import { SAFETY, type Encounter } from '@lvm/core';
-import { and, desc, eq, gte, isNull, ne, or, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gte,
+  isNotNull,
+  isNull,
+  ne,
+  or,
+  sql,
+} from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
 import { after } from '../platform/clock';
 import type { Scope } from '../platform/platform';
@@ -52,7 +62,9 @@ function sharedLately({ db, now }: Scope, memberId: string) {
         eq(mine.userId, memberId),
         or(isNull(mine.leftAt), gte(mine.leftAt, since)),
         ne(theirs.userId, memberId),
-        sql`greatest(${mine.takenAt}, ${theirs.takenAt}, ${since.toISOString()})
+        isNotNull(mine.joinedAt),
+        isNotNull(theirs.joinedAt),
+        sql`greatest(${mine.joinedAt}, ${theirs.joinedAt}, ${since.toISOString()})
           <= ${parted}`
       )
     );

@@ -269,3 +269,14 @@ it.each(['terms', 'privacy', 'child-safety'])(
     expect(html).not.toContain('<Sons>');
   }
 );
+
+it("suspending a partner reported on a Team's clip spares its author's clip", async () => {
+  const [reporter, author, partner] = await server.members(3);
+  await makeTeam(server, author, partner);
+  const clip = await giveClip(server, author);
+  await meet(reporter, author);
+  const { id } = await report(reporter, partner, { clip });
+  await decide(moderator, id, 'suspend', 1);
+  expect((await partner.get('/v1/me')).status).toBe('suspended');
+  expect((await author.get('/v1/me')).clip.status).toBe('live');
+});

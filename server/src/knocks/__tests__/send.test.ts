@@ -205,6 +205,15 @@ describe('a clip that waits for a moderator', () => {
     socket.close();
   });
 
+  test('that cannot be processed gives the Knock back', async () => {
+    const { sender, sparkId, moderate } = await heldKnock();
+    await moderate(async (tx, id) => {
+      await tx.hook('clipFailed', { id });
+      await removeClip(tx, id);
+    });
+    expect(await knocksLeft(sender, sparkId)).toBe(1);
+  });
+
   test('is not delivered after Unspark', async () => {
     const { recipient, sparkId, knock, moderate } = await heldKnock();
     await recipient.delete(`/v1/sparks/${sparkId}`);

@@ -171,6 +171,17 @@ describe('rooms', () => {
     expect(codes).toEqual(['OK', 'OK', 'OK', 'OK', 'NOT_ENOUGH_SEATS']);
   });
 
+  test('a former partner cannot come back into Spark Time', async () => {
+    const { a, id } = await sparkTime();
+    const partner = await server.signUp();
+    const teamId = await makeTeam(server, a, partner);
+    await join(a, id, teamId);
+    await enter(a, id);
+    await (await enter(partner, id)).send('room:leave', { roomId: id });
+    await a.delete(`/v1/teams/${teamId}`);
+    expect(await codeOf(join(partner, id))).toBe('NOT_FOUND');
+  });
+
   test('Spark Time closes with its last member, or after an hour', async () => {
     const left = await sparkTime();
     await (
