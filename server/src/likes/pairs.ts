@@ -1,7 +1,7 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { PLAN_AFRESH } from '../platform/database';
 import type { Scope } from '../platform/platform';
-import { prepared } from '../platform/prepared';
 import { visibleTo } from '../profiles/visibility';
 import { likes, sparks, users } from '../schema';
 import { ofPair } from '../sparks';
@@ -18,8 +18,13 @@ export interface Pair {
 const giver = alias(users, 'giver');
 const back = alias(likes, 'back');
 
-const pairsOf = prepared(db =>
-  db
+/** Every giver with every receiver, in one query however many there are. */
+export function readPairs(
+  scope: Scope,
+  fromIds: string[],
+  toIds: string[]
+): Promise<Pair[]> {
+  return scope.db
     .select({
       fromId: giver.id,
       toId: users.id,
@@ -28,13 +33,7 @@ const pairsOf = prepared(db =>
       sparkStatus: sparks.status,
     })
     .from(giver)
-    .innerJoin(
-      users,
-      and(
-        sql`${users.id} = any(${sql.placeholder('toIds')})`,
-        ne(users.id, giver.id)
-      )
-    )
+    .innerJoin(users, and(inArray(users.id, toIds), ne(users.id, giver.id)))
     .leftJoin(
       likes,
       and(eq(likes.fromUserId, giver.id), eq(likes.toUserId, users.id))
@@ -46,18 +45,9 @@ const pairsOf = prepared(db =>
     .leftJoin(sparks, ofPair(giver.id, users.id))
     .where(
       and(
-        sql`${giver.id} = any(${sql.placeholder('fromIds')})`,
-        visibleTo(giver.id, users.id, sql.placeholder('now'))
+        sql.raw(PLAN_AFRESH),
+        inArray(giver.id, fromIds),
+        visibleTo(giver.id, users.id, scope.now)
       )
-    )
-);
-
-/** Every giver with every receiver, in one query however many there are. */
-export function readPairs(
-  scope: Scope,
-  fromIds: string[],
-  toIds: string[]
-): Promise<Pair[]> {
-  const now = scope.now.toISOString();
-  return pairsOf(scope.db).execute({ fromIds, toIds, now });
+    );
 }

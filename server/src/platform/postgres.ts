@@ -3,7 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { unusable } from './config';
-import type { Connection, Database } from './database';
+import { PLAN_AFRESH, type Connection, type Database } from './database';
 import { digest } from './digest';
 import { packagePath } from './paths';
 
@@ -27,6 +27,7 @@ const statementNames = new Map<string, string>();
 /** PostgreSQL plans a named statement once for each connection, not on each call. */
 function nameOf(text: string, values: unknown[]): string | undefined {
   const worthKeeping =
+    !text.includes(PLAN_AFRESH) &&
     values.length > 0 &&
     values.length <= MOST_VALUES &&
     statementNames.size < MOST_STATEMENTS;
