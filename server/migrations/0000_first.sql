@@ -291,6 +291,7 @@ CREATE TABLE "teams" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"member_a_id" uuid NOT NULL,
 	"member_b_id" uuid NOT NULL,
+	"spark_id" uuid,
 	"status" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -339,6 +340,7 @@ ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_partner_id_users_id_fk" 
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_member_a_id_users_id_fk" FOREIGN KEY ("member_a_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_member_b_id_users_id_fk" FOREIGN KEY ("member_b_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teams" ADD CONSTRAINT "teams_spark_id_sparks_id_fk" FOREIGN KEY ("spark_id") REFERENCES "public"."sparks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "clips_owner_id_kind_created_at_index" ON "clips" USING btree ("owner_id","kind","created_at");--> statement-breakpoint
@@ -397,4 +399,5 @@ CREATE INDEX "sparks_unread_b" ON "sparks" USING btree ("user_b_id") WHERE "spar
 CREATE INDEX "partnerships_team_id_index" ON "partnerships" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "partnerships_partner_id_index" ON "partnerships" USING btree ("partner_id");--> statement-breakpoint
 CREATE INDEX "teams_member_a_id_status_index" ON "teams" USING btree ("member_a_id","status");--> statement-breakpoint
-CREATE INDEX "teams_member_b_id_status_index" ON "teams" USING btree ("member_b_id","status");
+CREATE INDEX "teams_member_b_id_status_index" ON "teams" USING btree ("member_b_id","status");--> statement-breakpoint
+CREATE INDEX "teams_spark_id_index" ON "teams" USING btree ("spark_id");

@@ -6,6 +6,8 @@ export const Team = z.object({
   id: Id,
   status: z.enum(['invited', 'active', 'ended']),
   partner: Person,
+  /** The partners' own Spark. */
+  sparkId: Id.optional(),
   /** Set on an invitation that is yours to answer. */
   incoming: z.boolean().optional(),
 });

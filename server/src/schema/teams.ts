@@ -1,6 +1,7 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { recordId, time } from './columns';
 import { memberId } from './profiles';
+import { sparks } from './sparks';
 
 /** Member A invited member B. */
 export const teams = pgTable(
@@ -9,12 +10,14 @@ export const teams = pgTable(
     id: recordId(),
     memberAId: memberId(),
     memberBId: memberId(),
+    sparkId: uuid().references(() => sparks.id, { onDelete: 'cascade' }),
     status: text({ enum: ['invited', 'active', 'ended'] }).notNull(),
     createdAt: time().notNull(),
   },
   table => [
     index().on(table.memberAId, table.status),
     index().on(table.memberBId, table.status),
+    index().on(table.sparkId),
   ]
 );
 

@@ -86,7 +86,7 @@ export async function invite(
   if (partnerId === callerId) {
     throw new Refusal('INVALID_INPUT', 'You cannot team up with yourself.');
   }
-  await activeSparkWith(tx, callerId, partnerId);
+  const spark = await activeSparkWith(tx, callerId, partnerId);
   await requireFree(tx, callerId, partnerId);
   const [open] = await tx.db
     .select()
@@ -101,6 +101,7 @@ export async function invite(
       .values({
         memberAId: callerId,
         memberBId: partnerId,
+        sparkId: spark.id,
         status: 'invited',
         createdAt: tx.now,
       })

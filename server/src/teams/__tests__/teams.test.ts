@@ -23,11 +23,11 @@ describe('Teams', () => {
 
   it('go from invited to active to ended, live on both sides', async () => {
     const [ana, bo] = await server.members(2);
-    await makeSpark(server, ana, bo);
+    const sparkId = await makeSpark(server, ana, bo);
     const [anaLive, boLive] = await Promise.all([ana.connect(), bo.connect()]);
 
     const team = await invite(ana, bo);
-    expect(team).toMatchObject({ status: 'invited', incoming: false });
+    expect(team).toMatchObject({ status: 'invited', incoming: false, sparkId });
     expect(await invite(ana, bo)).toEqual(team);
     expect(await teamsOf(bo)).toEqual([await boLive.next('team:update')]);
     expect(await teamsOf(bo)).toMatchObject([
