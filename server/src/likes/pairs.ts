@@ -1,6 +1,5 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { PLAN_AFRESH } from '../platform/database';
 import type { Scope } from '../platform/platform';
 import { visibleTo } from '../profiles/visibility';
 import { likes, sparks, users } from '../schema';
@@ -44,10 +43,6 @@ export function readPairs(
     )
     .leftJoin(sparks, ofPair(giver.id, users.id))
     .where(
-      and(
-        sql.raw(PLAN_AFRESH),
-        inArray(giver.id, fromIds),
-        visibleTo(giver.id, users.id, scope.now)
-      )
+      and(inArray(giver.id, fromIds), visibleTo(giver.id, users.id, scope.now))
     );
 }

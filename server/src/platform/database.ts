@@ -29,9 +29,3 @@ export function only<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement returned no row');
   return row;
 }
-
-/**
- * A true condition that has its statement planned on every call. For joins whose
- * kept plan, if made while the tables were small, gets very slow as they grow.
- */
-export const PLAN_AFRESH = '/* plan afresh */ true';
