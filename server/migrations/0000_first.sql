@@ -291,7 +291,7 @@ CREATE TABLE "teams" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"member_a_id" uuid NOT NULL,
 	"member_b_id" uuid NOT NULL,
-	"spark_id" uuid,
+	"spark_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );

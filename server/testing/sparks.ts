@@ -71,11 +71,17 @@ export async function makeSpark(server, a, b) {
 
 /** Makes two members Sparks and then a Team. Answers with the Team's id. */
 export async function makeTeam(server, a, b) {
-  await makeSpark(server, a, b);
+  const sparkId = await makeSpark(server, a, b);
   const createdAt = server.platform.clock.now();
   const [team] = await server.db
     .insert(teams)
-    .values({ memberAId: a.id, memberBId: b.id, status: 'active', createdAt })
+    .values({
+      memberAId: a.id,
+      memberBId: b.id,
+      sparkId,
+      status: 'active',
+      createdAt,
+    })
     .returning();
   await server.db.insert(partnerships).values([
     { userId: a.id, partnerId: b.id, teamId: team.id },

@@ -33,6 +33,7 @@ export const Spark = z.object({
   other: Person,
   unread: z.number(),
   knocksLeft: z.number(),
+  createdAt: Time,
   lastActivityAt: Time,
   /** Made by a Team's Like, theirs or yours. */
   asTeam: z.boolean().optional(),

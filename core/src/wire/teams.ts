@@ -7,7 +7,7 @@ export const Team = z.object({
   status: z.enum(['invited', 'active', 'ended']),
   partner: Person,
   /** The partners' own Spark. */
-  sparkId: Id.optional(),
+  sparkId: Id,
   /** Set on an invitation that is yours to answer. */
   incoming: z.boolean().optional(),
 });

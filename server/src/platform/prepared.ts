@@ -1,3 +1,4 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from './database';
 
 let statements = 0;
@@ -17,4 +18,9 @@ export function prepared<Query>(
     queries.set(db, query);
     return query;
   };
+}
+
+/** SQL: `inArray` for a prepared query, whose text cannot follow a list's length. */
+export function among(column: SQLWrapper, placeholder: string): SQL {
+  return sql`${column} = any(${sql.placeholder(placeholder)})`;
 }

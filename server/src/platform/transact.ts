@@ -1,9 +1,9 @@
-import { DrizzleQueryError, sql } from 'drizzle-orm';
+import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 import { users, type Member } from '../schema';
 import type { Connection, Db } from './database';
 import { scopeOf, type Platform, type Scope, type Tx } from './platform';
-import { prepared } from './prepared';
+import { among, prepared } from './prepared';
 import { found } from './refusal';
 import { requireActive } from './standing';
 
@@ -32,7 +32,7 @@ const lockedMembers = prepared(db =>
   db
     .select()
     .from(users)
-    .where(sql`${users.id} = any(${sql.placeholder('ids')})`)
+    .where(among(users.id, 'ids'))
     .orderBy(users.id)
     .for('no key update')
 );

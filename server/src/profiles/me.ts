@@ -1,10 +1,11 @@
 import { TERMS_VERSION, type Me, type NotificationChoices } from '@lvm/core';
+import { eq, sql } from 'drizzle-orm';
 import type { Scope } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { statusOf } from '../platform/standing';
-import type { Member } from '../schema';
-import { currentDuo } from './duo';
+import { partnerships, teams, users, type Member } from '../schema';
 import { canLike, newestLoungeClip, toClip } from './ownClip';
-import { readMember, toPerson } from './people';
+import { toPerson } from './people';
 import { limitsOf } from './usage';
 
 const ALL_NOTIFICATIONS: NotificationChoices = {
@@ -23,20 +24,30 @@ export function hasAcceptedTerms(member: Member): boolean {
   return member.termsVersion >= TERMS_VERSION;
 }
 
-async function activeTeam(scope: Scope, member: Member): Promise<Me['team']> {
-  const { teamId, memberIds } = await currentDuo(scope, member.id);
-  if (!teamId || !memberIds[1]) return undefined;
-  const partner = await readMember(scope, memberIds[1]);
-  return {
-    id: teamId,
-    status: 'active',
-    partner: toPerson(scope, member.id, partner),
-  };
+const teamOf = prepared(db =>
+  db
+    .select({ id: teams.id, sparkId: teams.sparkId, partner: users })
+    .from(partnerships)
+    .innerJoin(teams, eq(teams.id, partnerships.teamId))
+    .innerJoin(users, eq(users.id, partnerships.partnerId))
+    .where(eq(partnerships.userId, sql.placeholder('userId')))
+);
+
+async function activeTeam(scope: Scope, userId: string): Promise<Me['team']> {
+  const [team] = await teamOf(scope.db).execute({ userId });
+  if (!team) return undefined;
+  const partner = toPerson(scope, userId, team.partner);
+  return { ...team, status: 'active', partner };
 }
 
 export async function toMe(scope: Scope, member: Member): Promise<Me> {
   const status = statusOf(member, scope.now);
-  const clip = await newestLoungeClip(scope, member);
+  const [clip, mayLike, team, limits] = await Promise.all([
+    newestLoungeClip(scope, member),
+    canLike(scope, member),
+    activeTeam(scope, member.id),
+    limitsOf(scope, member),
+  ]);
   return {
     id: member.id,
     displayName: member.displayName,
@@ -54,8 +65,8 @@ export async function toMe(scope: Scope, member: Member): Promise<Me> {
     termsAccepted: hasAcceptedTerms(member),
     notifications: notificationsOf(member),
     clip: clip && toClip(scope, clip, member.hiddenByReports),
-    canLike: await canLike(scope, member),
-    team: await activeTeam(scope, member),
-    limits: await limitsOf(scope, member),
+    canLike: mayLike,
+    team,
+    limits,
   };
 }

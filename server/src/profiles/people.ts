@@ -1,13 +1,17 @@
 import { ageOn, type Person } from '@lvm/core';
 import { localDate } from '@lvm/core/days';
-import { eq, inArray } from 'drizzle-orm';
 import { clipAddresses } from '../platform/mediaAddress';
 import type { Scope } from '../platform/platform';
+import { among, prepared } from '../platform/prepared';
 import { found } from '../platform/refusal';
 import { users, type Member } from '../schema';
 
+const membersById = prepared(db =>
+  db.select().from(users).where(among(users.id, 'ids'))
+);
+
 export async function readMember(scope: Scope, id: string): Promise<Member> {
-  const [member] = await scope.db.select().from(users).where(eq(users.id, id));
+  const [member] = await membersById(scope.db).execute({ ids: [id] });
   return found(member);
 }
 
@@ -37,9 +41,7 @@ export async function readPeople(
   viewerId: string,
   ids: string[]
 ): Promise<(id: string) => Person> {
-  const rows = ids.length
-    ? await scope.db.select().from(users).where(inArray(users.id, ids))
-    : [];
+  const rows = ids.length ? await membersById(scope.db).execute({ ids }) : [];
   const byId = new Map(rows.map(row => [row.id, row]));
   return id => toPerson(scope, viewerId, found(byId.get(id)));
 }

@@ -1,4 +1,4 @@
-import { remaining, tierOf, type Limits } from '@lvm/core';
+import { remaining, tierOf, type Limits, type Tier } from '@lvm/core';
 import { dayEnd } from '@lvm/core/days';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { only } from '../platform/database';
@@ -12,8 +12,7 @@ interface Used {
   likesUsed: number;
 }
 
-function toLimits(member: Member, now: Date, used: Used): Limits {
-  const tier = tierOf(member.plusUntil, now);
+function toLimits(tier: Tier, day: Date, used: Used): Limits {
   return {
     momentSec: tier.momentSec,
     clipMaxSec: tier.clipMaxSec,
@@ -24,29 +23,34 @@ function toLimits(member: Member, now: Date, used: Used): Limits {
     likesPerDay: tier.likesPerDay,
     likesLeft: remaining(tier.likesPerDay, used.likesUsed),
     knocksPerSpark: tier.knocksPerSpark,
-    resetsAt: dayEnd(member, now).toISOString(),
+    resetsAt: day.toISOString(),
   };
 }
 
-export async function limitsOf(scope: Scope, member: Member): Promise<Limits> {
-  const [used = { loungeViews: 0, likesUsed: 0 }] = await scope.db
+const USER_ID = sql.placeholder('userId');
+const DAY = sql.placeholder('day');
+
+const usageOn = prepared(db =>
+  db
     .select()
     .from(dailyUsage)
-    .where(
-      and(
-        eq(dailyUsage.userId, member.id),
-        eq(dailyUsage.day, dayEnd(member, scope.now))
-      )
-    );
-  return toLimits(member, scope.now, used);
+    .where(and(eq(dailyUsage.userId, USER_ID), eq(dailyUsage.day, DAY)))
+);
+
+export async function limitsOf(scope: Scope, member: Member): Promise<Limits> {
+  const day = dayEnd(member, scope.now);
+  const [used = { loungeViews: 0, likesUsed: 0 }] = await usageOn(
+    scope.db
+  ).execute({ userId: member.id, day });
+  return toLimits(tierOf(member.plusUntil, scope.now), day, used);
 }
 
 const moreUse = prepared(db =>
   db
     .insert(dailyUsage)
     .values({
-      userId: sql.placeholder('userId'),
-      day: sql.placeholder('day'),
+      userId: USER_ID,
+      day: DAY,
       loungeViews: sql.placeholder('loungeViews'),
       likesUsed: sql.placeholder('likesUsed'),
     })
@@ -84,10 +88,11 @@ export async function countViews(
 export async function spendLike(tx: Tx, member: Member): Promise<Limits> {
   const day = dayEnd(member, tx.now);
   const used = await addUse(tx, member.id, day, { likesUsed: 1 });
-  if (used.likesUsed > tierOf(member.plusUntil, tx.now).likesPerDay) {
+  const tier = tierOf(member.plusUntil, tx.now);
+  if (used.likesUsed > tier.likesPerDay) {
     throw new Refusal('LIKE_LIMIT', "You have used today's Likes.", day);
   }
-  return toLimits(member, tx.now, used);
+  return toLimits(tier, day, used);
 }
 
 /** A look-up of the Knocks that `member` may still send today, by Spark id. */

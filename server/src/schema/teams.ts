@@ -10,7 +10,9 @@ export const teams = pgTable(
     id: recordId(),
     memberAId: memberId(),
     memberBId: memberId(),
-    sparkId: uuid().references(() => sparks.id, { onDelete: 'cascade' }),
+    sparkId: uuid()
+      .notNull()
+      .references(() => sparks.id, { onDelete: 'cascade' }),
     status: text({ enum: ['invited', 'active', 'ended'] }).notNull(),
     createdAt: time().notNull(),
   },

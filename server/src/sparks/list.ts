@@ -22,6 +22,7 @@ export function toSpark(
     other,
     unread: spark[unreadKey(spark, viewerId)],
     knocksLeft,
+    createdAt: spark.createdAt.toISOString(),
     lastActivityAt: spark.lastActivityAt.toISOString(),
     asTeam: spark.asTeam,
   };

@@ -66,7 +66,7 @@ export function toTeam(scope: Scope, team: TeamRow, partner: Member): Team {
     id: team.id,
     status: team.status,
     partner: toPerson(scope, partnerIn(team, partner.id), partner),
-    sparkId: team.sparkId ?? undefined,
+    sparkId: team.sparkId,
     incoming: invited ? team.memberAId === partner.id : undefined,
   };
 }
