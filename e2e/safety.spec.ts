@@ -58,7 +58,7 @@ test('acceptance check 8: a report in Spark Time is stored open and hides the me
   await shot(page, 'report-in-room');
   await button(page, 'Send report').click();
   await expect(
-    text(page, "Report sent. You won't see Sample Ben again.")
+    text(page, "Thanks for your report. You won't see Sample Ben again.")
   ).toBeVisible();
 
   await expect
@@ -131,6 +131,7 @@ test('a report made offline is sent on reconnect; Block and Unblock work from Se
   await expect(text(page, `You blocked ${dull.name}.`)).toBeVisible();
 
   await goOffline(page);
+  await expect(text(page, "You're offline")).toBeVisible();
   await button(page, `Report ${rude.name}`).click();
   await button(page, 'Send report').click();
   await expect(text(page, 'Choose a reason.')).toBeVisible();

@@ -19,21 +19,26 @@ import type { Transport } from './socket/transport';
 export function connect(store: AppStore, transport: Transport): () => void {
   const { dispatch } = store;
   let online = true;
+  let stopped = false;
   let probes = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   // Only the server's own answer, or its silence, decides whether we are online.
-  const probe = (): void =>
-    void dispatch(
+  const probe = async (): Promise<void> => {
+    // A probe already under way left before whatever prompted this one.
+    await dispatch(accountApi.util.getRunningQueryThunk('service', undefined));
+    if (stopped) return;
+    await dispatch(
       accountApi.endpoints.service.initiate(undefined, {
         forceRefetch: true,
         subscribe: false,
       })
     );
+  };
 
   const keepProbing = (): void => {
     timer = setTimeout(() => {
-      probe();
+      void probe();
       keepProbing();
     }, backoffMs(++probes));
   };
@@ -49,7 +54,7 @@ export function connect(store: AppStore, transport: Transport): () => void {
     dropped(refusal) {
       dispatch(socketDropped());
       if (refusal) dispatch(callFailed(refusal));
-      else if (online) probe();
+      else if (online) void probe();
     },
     event: (name, payload) => dispatch(serverEventAction(name, payload)),
   });
@@ -64,19 +69,20 @@ export function connect(store: AppStore, transport: Transport): () => void {
     refetchAll();
   });
 
-  const stopHints = NetInfo.addEventListener(probe);
+  const stopHints = NetInfo.addEventListener(() => void probe());
 
   const appState = AppState.addEventListener('change', state => {
     // A hidden tab has no push to fall back on, so it stays connected.
     if (Platform.OS !== 'web') socket.setInBackground(state === 'background');
     if (state !== 'active') return;
-    probe();
+    void probe();
     dispatch(refreshMe());
   });
 
-  probe();
+  void probe();
 
   return () => {
+    stopped = true;
     clearTimeout(timer);
     stopWatching();
     stopHints();

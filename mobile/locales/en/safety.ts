@@ -17,7 +17,7 @@ export const safety = {
     noteCount: '%{used} of %{max} characters',
     send: 'Send report',
     block: 'Block',
-    sent: "Report sent. You won't see %{name} again.",
+    sent: "Thanks for your report. You won't see %{name} again.",
     queued:
       "You won't see %{name} again. Your report will be sent once you are online.",
     blocked: 'You blocked %{name}.',

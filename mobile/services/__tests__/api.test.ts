@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { selectOnline } from '../../store/connection';
 import { selectMe } from '../../store/session';
 import { beginSession, signOut } from '../../store/sessionActions';
@@ -38,6 +39,22 @@ test('is offline when the server is silent', async () => {
   const call = rename(app);
   await settle(5000);
   expect(errorText((await call).error)).toBe("You're offline");
+  expect(selectOnline(app.store.getState())).toBe(false);
+});
+
+test('notices a network lost while the server was last answering', async () => {
+  const app = await startApp();
+  const health = app.http.routes['GET /health'];
+  app.http.routes['GET /health'] = async () => {
+    await new Promise(resolve => setTimeout(resolve, 1000));
+    return health();
+  };
+  const hint = NetInfo.addEventListener.mock.lastCall[0];
+  hint();
+  await settle();
+  app.http.offline = true;
+  hint();
+  await settle(1000);
   expect(selectOnline(app.store.getState())).toBe(false);
 });
 
