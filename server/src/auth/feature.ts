@@ -5,6 +5,7 @@ import type { Rate } from '../platform/limiter';
 import { mailSender, smsSender } from '../platform/mail';
 import { scopeOf } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
+import { transact } from '../platform/transact';
 import {
   CODE_MINUTES,
   dropExpiredCodes,
@@ -61,8 +62,8 @@ export function authFeature(): Feature {
         return signIn(platform, address, body);
       });
 
-      route(authRoutes.signOut, async call => {
-        await signOut(call, call);
+      route(authRoutes.signOut, async ({ member, sessionId }) => {
+        await transact(platform, [member.id], tx => signOut(tx, sessionId));
         return {};
       });
     },

@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { digest } from '../platform/digest';
-import type { Caller, Identify } from '../platform/feature';
+import type { Identify } from '../platform/feature';
 import type { Scope, Tx } from '../platform/platform';
 import { prepared } from '../platform/prepared';
 import { memberChannel, sessionChannel } from '../platform/realtime';
 import { unauthenticated } from '../platform/standing';
+import { releaseToken } from '../push/tokens';
 import { sessions, users } from '../schema';
 
 export async function openSession(
@@ -35,17 +36,16 @@ export const identify: Identify = async (scope, token) => {
   return caller;
 };
 
-export async function signOut(
-  { db, platform }: Scope,
-  { member, sessionId }: Caller
-): Promise<void> {
-  // A signed-out phone gets no notifications; others register again on opening.
-  await db
-    .update(users)
-    .set({ pushToken: null })
-    .where(eq(users.id, member.id));
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
-  platform.realtime.disconnect(sessionChannel(sessionId));
+/** The member is locked. */
+export async function signOut(tx: Tx, sessionId: string): Promise<void> {
+  const [ended] = await tx.db
+    .delete(sessions)
+    .where(eq(sessions.id, sessionId))
+    .returning();
+  if (ended?.pushToken) await releaseToken(tx, ended.pushToken);
+  tx.afterCommit(() =>
+    tx.platform.realtime.disconnect(sessionChannel(sessionId))
+  );
 }
 
 export async function revokeAllSessions(tx: Tx, userId: string): Promise<void> {

@@ -77,6 +77,21 @@ describe('with a gateway plugged in', () => {
     const bad = first.post('/v1/push-token', { token: 'two\nlines' });
     expect(await codeOf(bad)).toBe('INVALID_INPUT');
   });
+
+  test("signing out on one device leaves the member's others notified", async () => {
+    const phone = await server.signUp();
+    const again = () => server.signUp({ contact: phone.contact });
+    const [tablet, browser] = [await again(), await again()];
+    await phone.post('/v1/push-token', { token: 'own-phone' });
+    await tablet.post('/v1/push-token', { token: 'own-tablet' });
+
+    const inUse = [];
+    for (const device of [browser, tablet, phone]) {
+      await device.post('/v1/auth/sign-out');
+      inUse.push(await tokenOf(server, phone));
+    }
+    expect(inUse).toEqual(['own-tablet', 'own-phone', null]);
+  });
 });
 
 describe('with the local version', () => {
