@@ -10,19 +10,20 @@ import { sendMessage, sparkOf } from '../sparks';
 import { acceptInvitation, involvedIn } from '../teams';
 
 const GREETING =
-  "Hello! I'm a sample member, so I can't chat or answer a Knock Knock. To try those, sign up in a private window too. You can invite me to Team Up.";
+  "Hello! I'm a sample member, so I can't chat. You can invite me to Team Up, or send me a Knock Knock: I'll accept, to show you Spark Time, but I have no camera and won't come in. To meet a face there, sign up in a private window too.";
 
-/** A sample answers in a turn of its own, and can be refused like anyone. */
+/** A sample can be refused like anyone. */
+export function ignoreRefusal(error: unknown): void {
+  if (!(error instanceof Refusal)) throw error;
+}
+
+/** A sample answers in a turn of its own. */
 function afterwards(
   { platform, afterCommit }: Tx,
   involved: string[],
   work: (tx: Tx) => Promise<unknown>
 ): void {
-  afterCommit(() =>
-    transact(platform, involved, work).catch((error: unknown) => {
-      if (!(error instanceof Refusal)) throw error;
-    })
-  );
+  afterCommit(() => transact(platform, involved, work).catch(ignoreRefusal));
 }
 
 /** One sample in three Likes back, and all do for a member with no Spark yet. */

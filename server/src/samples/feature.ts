@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { transact } from '../platform/transact';
 import { sampleAnswers } from './answers';
+import { acceptKnocks } from './knocks';
 import { addSamples, removeSamples } from './seed';
 
 export function samplesFeature(): Feature {
@@ -10,6 +11,9 @@ export function samplesFeature(): Feature {
       const { local, SAMPLE_MEMBERS } = platform.config;
       if (!local) return;
       await transact(platform, [], SAMPLE_MEMBERS ? addSamples : removeSamples);
+    },
+    async sweep(platform) {
+      if (platform.config.SAMPLE_MEMBERS) await acceptKnocks(platform);
     },
   };
 }

@@ -1,7 +1,9 @@
+import { SECOND_MS } from '@lvm/core';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
+import { sendKnock, sparkPair } from '../../../testing/knocks';
 import { watch } from '../../../testing/lounge';
-import { filmed, like, sparkedWith } from '../../../testing/sparks';
+import { filmed, like, makeSpark, sparkedWith } from '../../../testing/sparks';
 import { serverForSuite } from '../../../testing/suite';
 import { users } from '../../schema';
 import { samplesFeature } from '../feature';
@@ -37,6 +39,25 @@ it('return a first Like, say what they are, and accept a Team invitation', async
   expect((await live.next('message:new')).body).toMatch(/sample member/);
   await ana.post('/v1/teams', { partnerId: moment.author.id });
   await live.next('team:update', team => team.status === 'active');
+});
+
+it('accept a Knock and leave their seat empty; no one answers for a real member', async () => {
+  const { sender, recipient, sparkId } = await sparkPair(server);
+  const [sample] = await server.db
+    .select()
+    .from(users)
+    .where(eq(users.sample, true));
+  const live = await sender.connect();
+  const toReal = await sendKnock(server, sender, sparkId);
+  await sendKnock(server, sender, await makeSpark(server, sender, sample));
+  await server.advance(5 * SECOND_MS);
+
+  const { roomId } = await live.next('room:ring');
+  const { members } = await live.send('room:join', { roomId });
+  expect(members.find(seat => seat.person.sample).state).toBe('held');
+  expect((await recipient.get('/v1/knocks')).knocks).toMatchObject([
+    { id: toReal.id },
+  ]);
 });
 
 it('are added once, never in production, and leave when switched off', async () => {
