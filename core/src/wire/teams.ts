@@ -65,4 +65,6 @@ export interface TeamEvents {
   'team:activity': { teamId: string };
   /** Your partner Liked these people in your name. */
   'team:liked': { teamId: string; by: Person; people: Person[] };
+  /** Your partner sent this person a Knock Knock in your name. */
+  'team:knocked': { teamId: string; by: Person; to: Person };
 }

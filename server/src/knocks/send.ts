@@ -7,9 +7,17 @@ import type { Platform, Tx } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
 import { transact } from '../platform/transact';
 import { actingDuo, solo, type Duo } from '../profiles/duo';
+import { readMember, toPerson } from '../profiles/people';
 import { spendKnock } from '../profiles/usage';
+import { canSee } from '../profiles/visibility';
 import { notify } from '../push/notify';
-import { clips, knocks, type ClipRow, type Member } from '../schema';
+import {
+  clips,
+  knocks,
+  type ClipRow,
+  type KnockRow,
+  type Member,
+} from '../schema';
 import { activeSpark } from '../sparks';
 import { deliverKnockOf } from './deliver';
 import { announce } from './life';
@@ -45,6 +53,25 @@ async function unusedClip(
   return clip;
 }
 
+/** A partner who has a block with the recipient is not shown, and so not told. */
+async function tellPartner(
+  tx: Tx,
+  sender: Member,
+  { teamId, partnerId, toUserId }: KnockRow
+): Promise<void> {
+  if (!teamId || !partnerId) return;
+  if (!(await canSee(tx, partnerId, toUserId))) return;
+  const by = toPerson(tx, partnerId, sender);
+  const to = toPerson(tx, partnerId, await readMember(tx, toUserId));
+  tx.emit(partnerId, 'team:knocked', { teamId, by, to });
+  notify(tx, partnerId, {
+    topic: 'teams',
+    title: 'Team Up',
+    body: `${by.displayName} sent ${to.displayName} a Knock Knock from you both.`,
+    target: { screen: 'team' },
+  });
+}
+
 async function createKnock(
   tx: Tx,
   sender: Member,
@@ -75,14 +102,7 @@ async function createKnock(
   if (clip.status === 'live') await deliverKnockOf(tx, clip.id);
   else announce(tx, knock);
   tx.emit(sender.id, 'me:changed', {});
-  if (partnerId) {
-    notify(tx, partnerId, {
-      topic: 'teams',
-      title: 'Team Up',
-      body: `${sender.displayName} sent a Knock Knock from both of you`,
-      target: { screen: 'team' },
-    });
-  }
+  await tellPartner(tx, sender, knock);
   return knock.id;
 }
 

@@ -8,7 +8,10 @@ import { hasPostgres } from '../../../testing/postgres';
 import { serverForSuite } from '../../../testing/suite';
 import { clips } from '../../schema';
 
-const server = serverForSuite({ postgres: hasPostgres });
+const server = serverForSuite({
+  postgres: hasPostgres,
+  env: { RATE_LIMITS: '1' },
+});
 const seated = room => room.members.map(seat => seat.person.id).sort();
 const act = (member, knock, verb) =>
   member.post(`/v1/knocks/${knock.id}/${verb}`);
@@ -146,6 +149,20 @@ describe('Join', () => {
     await act(recipient, whileInside, 'accept');
     expect((await read(sender, whileInside)).joinable).toBe(false);
     [ana, ben].forEach(socket => socket.close());
+  });
+
+  test('rings the other at most five times in ten minutes', async () => {
+    await act(recipient, knock, 'accept');
+    // On the hour, so that all six fall in one window of the limit.
+    await server.advance(HOUR_MS - (server.platform.clock.now() % HOUR_MS));
+    const join = member => codeOf(act(member, knock, 'join'));
+    for (let i = 0; i < 5; i += 1) expect(await join(sender)).toBe('OK');
+    expect([await join(sender), await join(recipient)]).toEqual([
+      'RATE_LIMITED',
+      'OK',
+    ]);
+    await server.advance(10 * MINUTE_MS);
+    expect(await join(sender)).toBe('OK');
   });
 
   test('is no way past an unanswered Knock, its expiry or an Unspark', async () => {

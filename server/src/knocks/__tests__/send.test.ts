@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@lvm/core';
 import { eq } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { buyPlus, codeOf } from '../../../testing/client';
 import { giveClip } from '../../../testing/clips';
 import {
@@ -14,6 +14,7 @@ import { hasPostgres } from '../../../testing/postgres';
 import { makeSpark } from '../../../testing/sparks';
 import { serverForSuite } from '../../../testing/suite';
 import { approveClip, removeClip } from '../../clips';
+import { recording, upload } from '../../clips/__tests__/support';
 import { insertClip } from '../../clips/status';
 import { transact } from '../../platform/transact';
 import { users } from '../../schema';
@@ -156,6 +157,30 @@ test("a suspended or hidden sender's Knock is withheld until they are cleared", 
   expect(await accept()).toBe('OK');
 });
 
+test('a recording that is taken in but cannot be decoded gives the Knock back', async () => {
+  const { sender, recipient, sparkId } = await sparkPair(server);
+  const file = recording('hevc.mov');
+  const box = file.indexOf('mdat') - 4;
+  const headerOnly = file.fill(0, box + 8, box + file.readUInt32BE(box));
+  // The job waits for its file until the Knock has been sent.
+  const { files } = server.platform;
+  let release;
+  const sent = new Promise(resolve => (release = resolve));
+  vi.spyOn(files, 'read').mockImplementationOnce(key =>
+    sent.then(() => files.read(key))
+  );
+  const { id: clipId } = await upload(sender, headerOnly, 'knock');
+  const socket = await sender.connect();
+  await sendKnock(server, sender, sparkId, { clipId });
+  expect(await knocksLeft(sender, sparkId)).toBe(0);
+
+  release();
+  await socket.next('knock:update', ({ status }) => status === 'expired');
+  expect(await knocksLeft(sender, sparkId)).toBe(1);
+  expect((await timeline(recipient, sparkId)).knocks).toEqual([]);
+  socket.close();
+});
+
 describe('a clip that waits for a moderator', () => {
   async function heldKnock() {
     const pair = await sparkPair(server);
@@ -203,15 +228,6 @@ describe('a clip that waits for a moderator', () => {
     expect(await knocksLeft(sender, sparkId)).toBe(0);
     expect((await timeline(recipient, sparkId)).knocks).toEqual([]);
     socket.close();
-  });
-
-  test('that cannot be processed gives the Knock back', async () => {
-    const { sender, sparkId, moderate } = await heldKnock();
-    await moderate(async (tx, id) => {
-      await tx.hook('clipFailed', { id });
-      await removeClip(tx, id);
-    });
-    expect(await knocksLeft(sender, sparkId)).toBe(1);
   });
 
   test('is not delivered after Unspark', async () => {

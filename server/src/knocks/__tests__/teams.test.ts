@@ -32,6 +32,11 @@ test("a Team Knock shows both names, and spends the sender's own quota only", as
     partner: { displayName: 'Sample Cy' },
   });
   expect((await socket.next('knock:update')).id).toBe(knock.id);
+  expect(await socket.next('team:knocked')).toMatchObject({
+    teamId,
+    by: { id: sender.id },
+    to: { id: recipient.id },
+  });
   expect(await codeOf(knockAsTeam())).toBe('KNOCK_LIMIT');
   expect(await knocksLeft(partner, partnersSpark)).toBe(5);
   const answer = partner.post(`/v1/knocks/${knock.id}/accept`);
