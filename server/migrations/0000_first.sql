@@ -2,6 +2,7 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
+	"push_token" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
 );
@@ -342,6 +343,7 @@ ALTER TABLE "teams" ADD CONSTRAINT "teams_member_a_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "teams" ADD CONSTRAINT "teams_member_b_id_users_id_fk" FOREIGN KEY ("member_b_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_spark_id_sparks_id_fk" FOREIGN KEY ("spark_id") REFERENCES "public"."sparks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token") WHERE "sessions"."push_token" is not null;--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "clips_owner_id_kind_created_at_index" ON "clips" USING btree ("owner_id","kind","created_at");--> statement-breakpoint
 CREATE INDEX "clips_held_at_index" ON "clips" USING btree ("held_at") WHERE "clips"."status" = 'pending';--> statement-breakpoint

@@ -2,7 +2,14 @@ import { SAFETY, type ExcerptLine, type ReportRequest } from '@lvm/core';
 import { and, desc, eq, gte, isNotNull, isNull, lte, or } from 'drizzle-orm';
 import type { Scope } from '../platform/platform';
 import { found, notFound } from '../platform/refusal';
-import { handouts, knocks, messages, roomMembers, users } from '../schema';
+import {
+  handouts,
+  knocks,
+  messages,
+  roomMembers,
+  rooms,
+  users,
+} from '../schema';
 import { lastTogether } from './encounters';
 
 export interface Seen {
@@ -65,10 +72,23 @@ const seenChat: Gather = async (scope, reporterId, request) => {
   };
 };
 
+/** A pair's own Spark Time can be named before the other comes in; their chat is all there is to see. */
+const seenBeforeMeeting: Gather = async (scope, reporterId, request) => {
+  const [room] = await scope.db
+    .select()
+    .from(rooms)
+    .where(eq(rooms.id, request.contextId));
+  return seenChat(scope, reporterId, {
+    ...request,
+    contextId: found(room?.sparkId),
+  });
+};
+
 const seenRoom: Gather = async (scope, reporterId, request) => {
   const { contextId, targetUserId: otherId, still } = request;
   const met = { otherId, contextType: 'room', contextId } as const;
-  const at = found(await lastTogether(scope, reporterId, met));
+  const at = await lastTogether(scope, reporterId, met);
+  if (!at) return seenBeforeMeeting(scope, reporterId, request);
   const roster = await scope.db
     .selectDistinct({ userId: users.id, displayName: users.displayName })
     .from(roomMembers)
@@ -76,7 +96,7 @@ const seenRoom: Gather = async (scope, reporterId, request) => {
     .where(
       and(
         eq(roomMembers.roomId, contextId),
-        lte(roomMembers.takenAt, at),
+        lte(roomMembers.joinedAt, at),
         or(isNull(roomMembers.leftAt), gte(roomMembers.leftAt, at))
       )
     );
