@@ -4,11 +4,13 @@ import { revokeAllSessions } from '../auth/sessions';
 import { removeClip } from '../clips';
 import { cancelKnocks } from '../knocks/cancel';
 import { only } from '../platform/database';
+import type { Job } from '../platform/jobs';
 import type { Platform, Scope, Tx } from '../platform/platform';
 import { transact } from '../platform/transact';
+import { currentDuo } from '../profiles/duo';
 import { toMe } from '../profiles/me';
 import { removeFromRooms } from '../rooms';
-import { clips, knocks, sparks, users, type Member } from '../schema';
+import { clips, knocks, sparks, users } from '../schema';
 import { endSparksOf, otherIn } from '../sparks';
 import { sparkOf } from '../sparks/active';
 import { endTeamsOf } from '../teams';
@@ -27,37 +29,7 @@ async function cancelKnocksOf(tx: Tx, id: string): Promise<void> {
   for (const { sparkId } of running) await cancelKnocks(tx, sparkId);
 }
 
-/** Ends everything at once. What a report may still need waits for the purge. */
-async function closeAccount(tx: Tx, id: string): Promise<Member> {
-  await endTeamsOf(tx, id);
-  for (const spark of await endSparksOf(tx, id)) {
-    tx.emit(otherIn(spark, id), 'person:hidden', { id });
-  }
-  await cancelKnocksOf(tx, id);
-  await removeFromRooms(tx, id);
-  const shown = await tx.db
-    .select({ id: clips.id })
-    .from(clips)
-    .where(and(eq(clips.ownerId, id), ne(clips.status, 'removed')));
-  for (const clip of shown) await removeClip(tx, clip.id);
-  await revokeAllSessions(tx, id);
-  const rows = await tx.db
-    .update(users)
-    .set({
-      status: 'deleted',
-      deletedAt: tx.now,
-      role: 'member',
-      contact: null,
-      pushToken: null,
-      gender: null,
-      interest: null,
-    })
-    .where(eq(users.id, id))
-    .returning();
-  return only(rows);
-}
-
-/** Their Sparks are locked too, the partner among them, so that no Knock slips in. */
+/** Their Sparks are locked too, so that no Knock slips in. */
 async function withSparks({ db }: Scope, id: string): Promise<string[]> {
   const active = await db
     .select()
@@ -66,10 +38,56 @@ async function withSparks({ db }: Scope, id: string): Promise<string[]> {
   return [id, ...active.map(spark => otherIn(spark, id))];
 }
 
-export function deleteAccount(platform: Platform, id: string): Promise<Me> {
+/** The part of a deletion that grows with the account. No read waits for it. */
+export const WIND_UP: Job<{ memberId: string }> = {
+  name: 'account-wind-up',
+  workers: 1,
+  retries: 18,
+  timeoutSec: 60,
+};
+
+/** What a report may still need waits for the purge. */
+export function windUp(platform: Platform, id: string): Promise<void> {
   return transact(
     platform,
     scope => withSparks(scope, id),
-    async tx => toMe(tx, await closeAccount(tx, tx.actor(id).id))
+    async tx => {
+      for (const spark of await endSparksOf(tx, id)) {
+        tx.emit(otherIn(spark, id), 'person:hidden', { id });
+      }
+      await cancelKnocksOf(tx, id);
+      const shown = await tx.db
+        .select({ id: clips.id })
+        .from(clips)
+        .where(and(eq(clips.ownerId, id), ne(clips.status, 'removed')));
+      for (const clip of shown) await removeClip(tx, clip.id);
+    }
   );
+}
+
+/** From this commit on `visibleTo` hides the member, their Sparks, Knocks and clips. */
+export function deleteAccount(platform: Platform, id: string): Promise<Me> {
+  const withPartner = async (scope: Scope): Promise<string[]> =>
+    (await currentDuo(scope, id)).memberIds;
+  return transact(platform, withPartner, async tx => {
+    tx.actor(id);
+    await endTeamsOf(tx, id);
+    await removeFromRooms(tx, id);
+    await revokeAllSessions(tx, id);
+    await tx.enqueue(WIND_UP, { memberId: id });
+    const rows = await tx.db
+      .update(users)
+      .set({
+        status: 'deleted',
+        deletedAt: tx.now,
+        role: 'member',
+        contact: null,
+        pushToken: null,
+        gender: null,
+        interest: null,
+      })
+      .where(eq(users.id, id))
+      .returning();
+    return toMe(tx, only(rows));
+  });
 }

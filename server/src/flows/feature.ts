@@ -2,7 +2,7 @@ import { SAFETY } from '@lvm/core';
 import { moderationRoutes, safetyRoutes, sparkRoutes } from '@lvm/core/wire';
 import type { Feature } from '../platform/feature';
 import { betweenMembers, block, unblock } from './block';
-import { deleteAccount } from './deleteAccount';
+import { deleteAccount, WIND_UP, windUp } from './deleteAccount';
 import { decide, liftSuspension } from './moderate';
 import { purgeDue } from './purge';
 import { report } from './report';
@@ -15,7 +15,7 @@ export function flowsFeature(): Feature {
   let purging: Promise<void> | undefined;
 
   return {
-    register({ route, platform }) {
+    async register({ route, platform }) {
       route(sparkRoutes.unspark, async ({ member, params }) => {
         await unspark(platform, member.id, params.id);
         return {};
@@ -46,6 +46,9 @@ export function flowsFeature(): Feature {
 
       route(safetyRoutes.deleteAccount, ({ member }) =>
         deleteAccount(platform, member.id)
+      );
+      await platform.jobs.handle(WIND_UP, ({ memberId }) =>
+        windUp(platform, memberId)
       );
 
       route(moderationRoutes.decide, async ({ member, params, body }) => {

@@ -2,12 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { codeOf } from '../../../testing/client';
 import { giveClip } from '../../../testing/clips';
-import { knockDraft } from '../../../testing/knocks';
+import { knockDraft, sendKnock } from '../../../testing/knocks';
 import { meet } from '../../../testing/lounge';
 import { hasPostgres } from '../../../testing/postgres';
-import { decide, newModerator, queueOf, report } from '../../../testing/safety';
+import {
+  decide,
+  newModerator,
+  queueOf,
+  report,
+  statusOf,
+} from '../../../testing/safety';
 import { makeSpark } from '../../../testing/sparks';
 import { serverForSuite } from '../../../testing/suite';
+import { transact } from '../../platform/transact';
 import { knocks, partnerships, sparks } from '../../schema';
 
 const times = (count, run) => Promise.all(Array.from({ length: count }, run));
@@ -76,19 +83,33 @@ describe.skipIf(!hasPostgres)('on PostgreSQL', () => {
       expect(codes).not.toContain('UNAVAILABLE');
       return a.id;
     });
-    const live = [
-      ...(await server.db.select().from(sparks)).filter(
-        row => row.status === 'active'
-      ),
-      ...(await server.db.select().from(knocks)).filter(
-        row => row.status === 'sent'
-      ),
-      ...(await server.db.select().from(partnerships)),
-    ];
-    expect(
-      live.filter(row =>
-        Object.values(row).some(value => leavers.includes(value))
-      )
-    ).toEqual([]);
+    const theirs = async (table, status?) =>
+      (await server.db.select().from(table)).filter(
+        row =>
+          row.status === status &&
+          Object.values(row).some(value => leavers.includes(value))
+      );
+    expect(await theirs(partnerships)).toEqual([]);
+    await expect.poll(() => theirs(sparks, 'active')).toEqual([]);
+    await expect.poll(() => theirs(knocks, 'sent')).toEqual([]);
+  });
+
+  it('a deletion waits for no Spark, and hides the member before it is wound up', async () => {
+    const [member, friend] = await server.members(2);
+    const sparkId = await makeSpark(server, member, friend);
+    const { videoUrl } = await sendKnock(server, member, sparkId).then(
+      ({ id }) => friend.get(`/v1/knocks/${id}`)
+    );
+    const socket = await friend.connect();
+    await transact(server.platform, [friend.id], async () => {
+      await member.delete('/v1/me');
+      expect((await friend.get('/v1/sparks')).sparks).toEqual([]);
+      expect((await friend.get('/v1/knocks')).knocks).toEqual([]);
+      const chat = friend.get(`/v1/sparks/${sparkId}/messages`);
+      expect(await codeOf(chat)).toBe('NOT_FOUND');
+      expect(await statusOf(server, videoUrl)).toBe(404);
+    });
+    expect(await socket.next('spark:ended')).toEqual({ id: sparkId });
+    expect(await socket.next('person:hidden')).toEqual({ id: member.id });
   });
 });
