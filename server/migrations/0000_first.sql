@@ -32,6 +32,11 @@ CREATE TABLE "clips" (
 	"purge_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "intakes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "knocks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"spark_id" uuid NOT NULL,
@@ -349,6 +354,7 @@ CREATE INDEX "clips_owner_id_kind_created_at_index" ON "clips" USING btree ("own
 CREATE INDEX "clips_held_at_index" ON "clips" USING btree ("held_at") WHERE "clips"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "clips_lease_end_index" ON "clips" USING btree ("lease_end") WHERE "clips"."lease_end" is not null;--> statement-breakpoint
 CREATE INDEX "clips_purge_at_index" ON "clips" USING btree ("purge_at") WHERE "clips"."purge_at" is not null;--> statement-breakpoint
+CREATE INDEX "intakes_expires_at_index" ON "intakes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "knocks_to_user_id_expires_at_index" ON "knocks" USING btree ("to_user_id","expires_at");--> statement-breakpoint
 CREATE INDEX "knocks_from_user_id_expires_at_index" ON "knocks" USING btree ("from_user_id","expires_at");--> statement-breakpoint
 CREATE INDEX "knocks_spark_id_created_at_index" ON "knocks" USING btree ("spark_id","created_at");--> statement-breakpoint

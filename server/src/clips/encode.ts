@@ -4,6 +4,7 @@ import { input, Unreadable, type Workshop } from './ffmpeg';
 import { MAX_PIXELS } from './recipe';
 import { FRAME_SIZE } from './scorer';
 import { POSTER, SOURCE, VIDEO } from './storage';
+import { toneMap } from './toneMap';
 
 const FRAMES = 'frames.rgb';
 const FRAME_BYTES = FRAME_SIZE * FRAME_SIZE * 3;
@@ -23,21 +24,13 @@ const SHRINK = 'min(1,min(960/max(iw*sar,ih),540/min(iw*sar,ih)))';
 const even = (side: string): string => `'max(2,2*round(${side}*${SHRINK}/2))'`;
 const FIT = `scale=${even('iw*sar')}:${even('ih')}`;
 
-const TONE_MAP = [
-  'zscale=t=linear:npl=100',
-  'format=gbrpf32le',
-  'zscale=p=bt709',
-  'tonemap=hable:desat=0',
-  'zscale=t=bt709:m=bt709:r=tv',
-].join(',');
-
 function videoArguments({ copyVideo, hdr, fps }: Recipe): string {
   // Units of type 6 are where cameras put notes of their own inside the stream.
   if (copyVideo) return '-c:v copy -bsf:v filter_units=remove_types=6';
   const sized = hdr
-    ? `${FIT},${TONE_MAP}`
-    : `${FIT}:out_color_matrix=bt709:out_range=tv`;
-  return `-vf fps=${fps},${sized},setsar=1,format=yuv420p,sidedata=delete
+    ? `${FIT}:in_color_matrix=bt2020,${toneMap(hdr)},scale=iw:ih`
+    : FIT;
+  return `-vf fps=${fps},${sized}:out_color_matrix=bt709:out_range=tv,setsar=1,format=yuv420p,sidedata=delete
     -c:v libx264 -preset veryfast -crf 26 -maxrate 1M -bufsize 2M -g ${2 * fps}
     -colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv`;
 }
@@ -81,19 +74,22 @@ const EACH_SECOND = [
   'setpts=N/TB',
 ].join(',');
 
-/**
- * Writes the first frame as the poster, and answers with it and one frame a second,
- * to screen. They come from the upload if its video is copied, else from the result.
- */
+/** Frames can then be taken while the video is encoded, with no second full decode. */
+export function framesFromUpload(recipe: Recipe): boolean {
+  return recipe.copyVideo || (recipe.keyEachSecond && !recipe.hdr);
+}
+
+/** Writes the first frame as the poster, and answers with it and one frame a second, to screen. */
 export async function takeFrames(
   workshop: Workshop,
-  { copyVideo, keyEachSecond, videoStream }: Recipe
+  recipe: Recipe
 ): Promise<Uint8Array[]> {
-  const stream = copyVideo ? videoStream : 0;
-  const skip = copyVideo && keyEachSecond ? '-skip_frame nokey' : '';
+  const fromUpload = framesFromUpload(recipe);
+  const stream = fromUpload ? recipe.videoStream : 0;
+  const skip = fromUpload && recipe.keyEachSecond ? '-skip_frame nokey' : '';
   await workshop.run('ffmpeg', [
     ...words(`${SIZE_GUARD} ${skip}`),
-    ...input(copyVideo ? SOURCE : VIDEO),
+    ...input(fromUpload ? SOURCE : VIDEO),
     ...words(`-map 0:${stream} -frames:v 1 -q:v 5 ${NO_METADATA}
       -vf trim=end_frame=1,${FIT}:out_color_matrix=bt601:out_range=pc,setsar=1,format=yuvj420p,sidedata=delete
       -update 1 ${POSTER}

@@ -3,12 +3,13 @@ import type { Feature } from '../platform/feature';
 import { notFound } from '../platform/refusal';
 import { toClip } from '../profiles/ownClip';
 import { chooseEngine, type Engine } from './ffmpeg';
+import { eraseAbandonedIntakes } from './intake';
 import { serveMedia } from './media';
 import { processClip } from './pipeline';
 import { purgeDueClips } from './purge';
 import { COPY_CLIP, requeueLapsed, TRANSCODE_CLIP } from './queue';
 import type { Scorer } from './scorer';
-import { modelScreening, type ModelScreening } from './screening';
+import { modelScreening } from './screening';
 import { readClip } from './status';
 import { ERASE_FILES, eraseFiles } from './storage';
 import { toolsOf } from './tools';
@@ -27,14 +28,13 @@ const WARM_AFTER_MS = 1000;
 
 export function clipsFeature(parts: ClipsParts): Feature {
   const stopping = new AbortController();
-  let models: ModelScreening | undefined;
+  const models = modelScreening();
   let warming: NodeJS.Timeout | undefined;
 
   return {
     async register(api) {
       const { platform } = api;
       const { config, jobs } = platform;
-      models = modelScreening(platform.log);
       const tools = {
         engine: parts.ffmpeg ?? chooseEngine(config),
         scorer: parts.scorer ?? models.score,
@@ -56,17 +56,18 @@ export function clipsFeature(parts: ClipsParts): Feature {
         );
       }
       if (config.RUN_JOBS && !parts.scorer && parts.warmScreening !== false) {
-        warming = setTimeout(() => models?.warm(), WARM_AFTER_MS);
+        warming = setTimeout(models.warm, WARM_AFTER_MS);
       }
     },
     async sweep(platform) {
       await requeueLapsed(platform);
       await purgeDueClips(platform);
+      await eraseAbandonedIntakes(platform);
     },
     async stop() {
       clearTimeout(warming);
       stopping.abort();
-      await models?.stop();
+      await models.stop();
     },
   };
 }

@@ -1,11 +1,11 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { execa } from 'execa';
 import which from 'which';
 import type { Config } from '../platform/config';
 import { childPath } from '../platform/paths';
-import { lowerPriority } from './children';
+import { Resident } from './children';
+import type { Ending, Launch } from './launcher.child';
 
 type Tool = 'ffmpeg' | 'ffprobe';
 
@@ -42,9 +42,10 @@ export interface Workshop {
 }
 
 const TIMEOUT_MS = { ffprobe: 60_000, ffmpeg: 15 * 60_000 };
-const MAX_OUTPUT_BYTES = 8 * 1024 * 1024;
 const MACHINE_FAULT = /No space left|Resource temporarily|Too many open files/;
 const STOPPED_BY_SIGNAL = 255;
+
+const launcher = new Resident<Launch, Ending>('launcher');
 
 /** Arguments that open `name` as one of `formats`, and let it open nothing else. */
 export function input(name: string, formats = 'mov,matroska'): string[] {
@@ -72,19 +73,16 @@ export async function inWorkshop<Result>(
 
   async function run(tool: Tool, args: string[]): Promise<string> {
     const [command, ...first] = engine(tool);
-    const child = execa(command, [...first, '-v', 'error', ...args], {
+    const launch = {
+      command,
+      args: [...first, '-v', 'error', ...args],
       cwd,
-      cancelSignal,
-      stdin: 'ignore',
-      killSignal: 'SIGKILL',
       timeout: TIMEOUT_MS[tool],
-      maxBuffer: MAX_OUTPUT_BYTES,
-      reject: false,
-    });
-    // A member waits for the probe, and it is short.
-    if (tool === 'ffmpeg') lowerPriority(child);
+      // A member waits for the probe, and it is short.
+      urgent: tool === 'ffprobe',
+    };
     const { failed, exitCode, isMaxBuffer, stdout, stderr, signal } =
-      await child;
+      await launcher.ask(launch, cancelSignal);
     if (!failed) return stdout;
     const reason = `${tool} ended with ${signal ?? exitCode}: ${stderr.slice(-500)}`;
     const gaveUp =

@@ -5,7 +5,7 @@ import { CLIP, MINUTE_MS, SECOND_MS } from '@lvm/core';
 import type { Platform, Tx } from '../platform/platform';
 import { transact } from '../platform/transact';
 import type { ClipRow } from '../schema';
-import { encodeVideo, takeFrames } from './encode';
+import { encodeVideo, framesFromUpload, takeFrames } from './encode';
 import { inWorkshop, Unreadable, type Workshop } from './ffmpeg';
 import { probe } from './probe';
 import { claimClip, extendLease, LEASE_MS } from './queue';
@@ -57,8 +57,7 @@ async function prepare(
   }
 
   const encoded = encodeVideo(workshop, recipe, clip.durationSec);
-  // Copied frames are the upload's own, so screening need not wait for the sound.
-  const readable = recipe.copyVideo ? Promise.resolve() : encoded;
+  const readable = framesFromUpload(recipe) ? Promise.resolve() : encoded;
   const frames = readable.then(() => takeFrames(workshop, recipe));
   const [aiScore, posterBytes, videoBytes, durationSec] = await Promise.all([
     frames.then(taken => tryScore(platform, () => scorer(taken))),

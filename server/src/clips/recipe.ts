@@ -13,7 +13,10 @@ const COPY_BITS_PER_SEC = { lounge: 2_500_000, knock: 6_000_000 };
 const COPY_PROFILES = /^((Constrained )?(Baseline|High)|Main)$/;
 /** Cameras hide a few frames at the ends. More is footage that someone cut out. */
 const COPY_HIDDEN_FRAMES = 5;
-const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
+const HDR_TRANSFERS: Record<string, Recipe['hdr']> = {
+  smpte2084: 'pq',
+  'arib-std-b67': 'hlg',
+};
 
 export function isTooShort(measuredSec: number): boolean {
   return measuredSec < CLIP.minSec - SLACK_SEC;
@@ -68,7 +71,7 @@ export function recipeFor(recording: Recording, kind: ClipKind): Recipe {
   if (Math.max(width, height) > MAX_SIDE || width * height > MAX_PIXELS) {
     throw new Refusal('CLIP_TOO_LARGE', 'A clip may be at most 4K.');
   }
-  const hdr = HDR_TRANSFERS.includes(video.color_transfer ?? '');
+  const hdr = HDR_TRANSFERS[video.color_transfer ?? ''] ?? null;
   const fps = Math.round(recording.fps);
   return {
     videoStream: video.index,

@@ -3,14 +3,14 @@ import { CLIP } from '@lvm/core';
 import * as tf from '@tensorflow/tfjs';
 import '@tensorflow/tfjs-backend-wasm';
 import { load, type NSFWJS } from 'nsfwjs';
-import { getEachMessage, sendMessage } from 'execa';
+import { answerQuestions } from './children';
 import { FRAME_SIZE } from './scorer';
 
 const EXPLICIT = ['Porn', 'Hentai'];
 
 await tf.setBackend('wasm');
 const quick = await load('MobileNetV2');
-let careful: NSFWJS | undefined;
+let careful: Promise<NSFWJS> | undefined;
 
 async function ask(model: NSFWJS, frame: Uint8Array): Promise<number> {
   const picture = tf.tensor3d(frame, [FRAME_SIZE, FRAME_SIZE, 3], 'int32');
@@ -27,8 +27,8 @@ async function score(frames: Uint8Array[]): Promise<number> {
   for (const frame of frames) {
     let value = await ask(quick, frame);
     if (value >= CLIP.reviewScore) {
-      careful ??= await load('InceptionV3');
-      value = await ask(careful, frame);
+      careful ??= load('InceptionV3');
+      value = await ask(await careful, frame);
     }
     worst = Math.max(worst, value);
     if (worst >= CLIP.reviewScore) break;
@@ -36,6 +36,4 @@ async function score(frames: Uint8Array[]): Promise<number> {
   return worst;
 }
 
-for await (const frames of getEachMessage()) {
-  await sendMessage(await score(frames as Uint8Array[]));
-}
+answerQuestions(score);

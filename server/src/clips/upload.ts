@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -12,11 +11,12 @@ import { transact } from '../platform/transact';
 import { hasAcceptedTerms } from '../profiles/me';
 import { toClip } from '../profiles/ownClip';
 import { inWorkshop, Unreadable, type Engine, type Workshop } from './ffmpeg';
+import { beginIntake, finishIntake } from './intake';
 import { probe } from './probe';
 import { enqueueClip } from './queue';
 import { keptLength, recipeFor } from './recipe';
 import { insertClip } from './status';
-import { fileKey, SOURCE } from './storage';
+import { SOURCE } from './storage';
 
 type Upload = Call<typeof clipRoutes.upload>;
 
@@ -71,23 +71,15 @@ async function takeIn(
   const maxSec = kind === 'knock' ? CLIP.knockMaxSec : clipMaxSec;
   const durationSec = keptLength(recording.durationSec, maxSec);
 
-  const id = randomUUID();
-  await platform.files.put(fileKey(id, SOURCE), workshop.path(SOURCE));
-  try {
-    return await transact(platform, [member.id], async tx => {
-      tx.actor(member.id);
-      const clip = await insertClip(tx, member.id, kind, {
-        id,
-        durationSec,
-        recipe,
-      });
-      await enqueueClip(tx, clip);
-      return toClip(tx, clip);
-    });
-  } catch (error) {
-    await platform.files.remove(fileKey(id, SOURCE));
-    throw error;
-  }
+  const id = await beginIntake(platform, workshop.path(SOURCE));
+  return transact(platform, [member.id], async tx => {
+    tx.actor(member.id);
+    await finishIntake(tx, id);
+    const values = { id, durationSec, recipe };
+    const clip = await insertClip(tx, member.id, kind, values);
+    await enqueueClip(tx, clip);
+    return toClip(tx, clip);
+  });
 }
 
 export function serveUpload(

@@ -18,7 +18,7 @@ export interface Recipe {
   copyVideo: boolean;
   /** Key frames come often enough to screen the upload by them alone. */
   keyEachSecond: boolean;
-  hdr: boolean;
+  hdr: 'hlg' | 'pq' | null;
   fps: number;
 }
 
@@ -63,3 +63,10 @@ export const clips = pgTable(
 );
 
 export type ClipRow = typeof clips.$inferSelect;
+
+/** Uploads that may be in the store, but have no clip yet. */
+export const intakes = pgTable(
+  'intakes',
+  { id: recordId(), expiresAt: time().notNull() },
+  table => [index().on(table.expiresAt)]
+);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { cpSync, existsSync } from 'node:fs';
 import { request } from 'node:http';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { CLIP, DAY_MS, HOUR_MS, MINUTE_MS } from '@lvm/core';
@@ -13,7 +13,8 @@ import { transact } from '../../platform/transact';
 import { clips, reports, users } from '../../schema';
 import { approveClip, purgeClips } from '..';
 import { readMember } from '../../profiles/people';
-import { recording, settled, statusOf, upload } from './support';
+import { FRAME_SIZE } from '../scorer';
+import { colorsOf, recording, settled, statusOf, upload } from './support';
 
 const PLAIN = 'no-sound.mp4';
 const scorer = vi.fn();
@@ -148,6 +149,16 @@ describe('an upload', () => {
 });
 
 describe('screening', () => {
+  it.each(['phone.mov', 'hevc.mov'])('sees %s upright', async name => {
+    const member = await server.signUp();
+    await settled(member, await upload(member, name));
+    const [frames] = scorer.mock.calls[0];
+    const side = { width: FRAME_SIZE, height: FRAME_SIZE };
+    expect(frames.map(frame => colorsOf(frame, side))).toEqual(
+      Array(2).fill({ top: 'red', bottom: 'blue' })
+    );
+  });
+
   it.each([
     ['0.69', async () => 0.69, 'live'],
     ['0.7', async () => 0.7, 'pending'],
@@ -194,6 +205,24 @@ describe('files', () => {
     const clip = await publish(await server.signUp());
     await expect.poll(() => stored(clip, 'source')).toBe(false);
     expect(stored(clip, 'video.mp4')).toBe(true);
+  });
+
+  it('of an upload that never became a clip go after an hour, half-written or whole', async () => {
+    const { files, config } = server.platform;
+    const put = files.put;
+    let folder;
+    vi.spyOn(files, 'put').mockImplementationOnce(async (key, path) => {
+      await put(key, path);
+      folder = join(config.DATA_DIR, 'files', dirname(key));
+      cpSync(path, join(folder, 'source.parts/half'));
+      throw new Error('The node died');
+    });
+    expect(await codeOf(upload(await server.signUp(), PLAIN))).toBe(
+      'UNAVAILABLE'
+    );
+    expect(existsSync(folder)).toBe(true);
+    await server.advance(HOUR_MS);
+    await expect.poll(() => existsSync(folder)).toBe(false);
   });
 
   it('go when a clip is purged in the middle of its job', async () => {

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { ListObjectsV2Command } from '@aws-sdk/client-s3';
-import { MINUTE_MS } from '@lvm/core';
+import { DAY_MS, MINUTE_MS } from '@lvm/core';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { codeOf } from '../../../testing/client';
@@ -9,10 +9,9 @@ import { createDatabase, hasPostgres } from '../../../testing/postgres';
 import { hasS3, startS3 } from '../../../testing/s3';
 import { startTestServer } from '../../../testing/server';
 import { serverForSuite } from '../../../testing/suite';
-import { transact } from '../../platform/transact';
+import { until } from '../../../testing/until';
 import { clips } from '../../schema';
-import { purgeClips } from '..';
-import { chooseEngine } from '../ffmpeg';
+import { chooseEngine, inWorkshop } from '../ffmpeg';
 import { download, look, recording, settled, upload } from './support';
 
 const PLAIN = 'no-sound.mp4';
@@ -36,6 +35,18 @@ describe('a job', () => {
       .from(clips)
       .where(eq(clips.id, clip.id));
     expect(row.tries).toBe(2);
+  });
+
+  it('has its programs started by another process, which is replaced if it dies', async () => {
+    const launcher = () =>
+      inWorkshop(
+        () => script('console.log(process.ppid)'),
+        ({ run }) => run('ffmpeg', [])
+      ).then(Number);
+    const first = await launcher();
+    expect(first).not.toBe(process.pid);
+    process.kill(first, 'SIGKILL');
+    expect(await until(() => launcher().catch(() => null))).not.toBe(first);
   });
 
   it('whose worker has gone silent is taken over when its lease ends', async () => {
@@ -111,19 +122,24 @@ describe.skipIf(!hasS3 || !hasPostgres)(
       expect(await files.read('try/file')).toBeNull();
     });
 
-    it('a clip goes live, plays and is purged', async () => {
-      const member = await api.signUp();
-      const clip = await settled(member, await upload(member, PLAIN));
-      expect(await look(await download(api, clip.videoUrl))).toMatchObject({
+    it('a clip plays, and goes a week after it is replaced or its account deleted', async () => {
+      const [stays, leaves] = await api.members(2);
+      const publish = async member =>
+        settled(member, await upload(member, PLAIN));
+      const [replaced, theirs] = await Promise.all(
+        [stays, leaves].map(publish)
+      );
+      const current = await publish(stays);
+      expect(await look(await download(api, current.videoUrl))).toMatchObject({
         top: 'red',
       });
-      await expect
-        .poll(() => keysOf(clip))
-        .toEqual(['poster.jpg', 'video.mp4']);
-      await transact(worker.platform, [member.id], tx =>
-        purgeClips(tx, [clip.id])
-      );
-      await expect.poll(() => keysOf(clip)).toEqual([]);
+      const stored = () => Promise.all([replaced, theirs, current].map(keysOf));
+      const both = ['poster.jpg', 'video.mp4'];
+      await expect.poll(stored).toEqual([both, both, both]);
+
+      await leaves.delete('/v1/me');
+      await worker.advance(8 * DAY_MS);
+      await expect.poll(stored).toEqual([[], [], both]);
     });
 
     it('an upload that cannot be stored may be retried, and leaves no clip', async () => {

@@ -18,6 +18,7 @@ const CASES = {
   'phone.mov': { width: 720, height: 1280, seconds: 2, copied: true },
   'hevc.mov': { width: 540, height: 960, seconds: 1.2 },
   'hdr.mov': { width: 180, height: 320, seconds: 1.2 },
+  'hdr10.mp4': { width: 180, height: 320, seconds: 1.2 },
   'no-length.webm': { width: 180, height: 320, seconds: 2 },
   'uneven.webm': { width: 182, height: 322, seconds: 2 },
   'silent.mp4': { width: 90, height: 160, seconds: 2, copied: true },

@@ -29,7 +29,20 @@ export async function download(server, address) {
 export const statusOf = async (server, address) =>
   (await fetch(server.url + address, { method: 'HEAD' })).status;
 
-/** The picture as a player shows it: its size, and its colours near the top and the bottom. */
+/** The colours near the top and the bottom of an RGB picture. */
+export function colorsOf(pixels, { width, height }) {
+  const colorAt = share => {
+    const at = (Math.floor(height * share) * width + (width >> 2)) * 3;
+    const [red, green, blue] = pixels.subarray(at, at + 3);
+    if (red > 200 && green < 60 && blue < 60) return 'red';
+    return blue > 200 && green < 60 && red < 60
+      ? 'blue'
+      : `${red},${green},${blue}`;
+  };
+  return { top: colorAt(0.25), bottom: colorAt(0.75) };
+}
+
+/** The picture as a player shows it. */
 export function look(bytes) {
   return inWorkshop(chooseEngine({ local: true }), async ({ run, path }) => {
     await writeFile(path('file'), bytes);
@@ -48,14 +61,6 @@ export function look(bytes) {
       .split(/\s/)
       .map(Number);
     const pixels = frame.subarray(-width * height * 3);
-    const colorAt = share => {
-      const at = (Math.floor(height * share) * width + (width >> 2)) * 3;
-      const [red, green, blue] = pixels.subarray(at, at + 3);
-      if (red > 150 && green < 60 && blue < 60) return 'red';
-      return blue > 150 && green < 60 && red < 60
-        ? 'blue'
-        : `${red},${green},${blue}`;
-    };
-    return { width, height, top: colorAt(0.25), bottom: colorAt(0.75) };
+    return { width, height, ...colorsOf(pixels, { width, height }) };
   });
 }

@@ -25,6 +25,8 @@ rm stored.mp4
 
 make hdr.mov 180x320 1.2 $x265 -color_primaries bt2020 -color_trc arib-std-b67 -colorspace bt2020nc \
   -vf zscale=tin=bt709:pin=bt709:min=bt470bg:t=arib-std-b67:p=bt2020:m=bt2020nc:npl=400,format=yuv420p10le
+make hdr10.mp4 180x320 1.2 $x265 -color_primaries bt2020 -color_trc smpte2084 -colorspace bt2020nc \
+  -vf zscale=tin=bt709:pin=bt709:min=bt470bg:t=smpte2084:p=bt2020:m=bt2020nc:npl=400,format=yuv420p10le
 make no-length.webm 180x320 2 -c:v libvpx -live 1
 make uneven.webm 180x320 2 -c:v libvpx-vp9 -vf "scale=181:321,select='lt(t,1)+not(mod(n,3))'" -vsync vfr
 make silent.mp4 90x160 2 -af volume=0
