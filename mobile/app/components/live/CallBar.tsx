@@ -33,7 +33,6 @@ export function CallBar({
         onPress={() => visit.setMicrophone(!microphone)}
       />
       <View style={styles.struck}>
-        {' '}
         <RoundButton
           {...(camera ? ON : OFF)}
           size={SIZE}
