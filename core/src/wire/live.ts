@@ -37,6 +37,7 @@ export interface LiveOffer {
    * brings another member in `audioN` and `videoN`, so nothing is renegotiated.
    */
   sdp: string;
+  /** Given once a direct link has failed. Connect through these alone. */
   iceServers: IceServer[];
 }
 
@@ -45,6 +46,8 @@ export interface LiveSlot {
   userId: string;
   /** Their video is held back, because your own link is too weak for it. */
   paused: boolean;
+  /** Nothing has come from them for a few seconds. */
+  stalled: boolean;
 }
 
 /** Whom a link carries now. */

@@ -79,6 +79,7 @@ export class RelayLink {
     this.failIn(CONNECT_WITHIN_MS);
     const peer = this.webRtc.connect({
       iceServers,
+      iceTransportPolicy: iceServers.length > 0 ? 'relay' : 'all',
       bundlePolicy: 'max-bundle',
     });
     this.cleanUps.push(() => peer.close());
@@ -114,7 +115,8 @@ export class RelayLink {
 
   private show({ slots, speakingIds, send }: LiveView): void {
     const feeds: Record<string, Feed> = {};
-    for (const { slot, userId, paused } of slots) {
+    for (const { slot, userId, paused, stalled } of slots) {
+      if (stalled) continue;
       feeds[userId] = { stream: this.streams.get(`video${slot}`), paused };
     }
     this.events.changed({ connected: true, feeds, speakingIds });

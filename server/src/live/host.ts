@@ -39,10 +39,14 @@ export class RelayHost {
     const { HOST, RELAY_PUBLIC_ADDRESS, RELAY_PORT, RELAY_PROCESSES } =
       platform.config;
     const address = RELAY_PUBLIC_ADDRESS ?? HOST;
+    const hasTurn = iceServers(platform.config).length > 0;
+    const portAt = (offset: number): number =>
+      RELAY_PORT && RELAY_PORT + offset;
     this.#relays = Array.from({ length: RELAY_PROCESSES }, (_, index) => {
-      const port = RELAY_PORT === 0 ? 0 : RELAY_PORT + index;
+      const port = portAt(index);
+      const turnPort = hasTurn ? portAt(RELAY_PROCESSES + index) : undefined;
       const relay: RelayProcess = new RelayProcess(
-        { address, port },
+        { address, port, turnPort },
         {
           notice: notice => this.#pass(notice),
           died: cause => this.#recover(relay, cause),
@@ -150,7 +154,8 @@ export class RelayHost {
     const { realtime, config, log } = this.platform;
     const { roomId, socketId, linkId } = notice;
     if (notice.type === 'offer') {
-      const offer = { linkId, sdp: notice.sdp, iceServers: iceServers(config) };
+      const servers = notice.viaTurn ? iceServers(config) : [];
+      const offer = { linkId, sdp: notice.sdp, iceServers: servers };
       realtime.emitTo(socketId, 'live:offer', offer);
     } else if (notice.type === 'view') {
       realtime.emitTo(socketId, 'live:view', { linkId, ...notice.view });

@@ -6,7 +6,10 @@ import type { Config } from '../platform/config';
 const VALID_MS = 4 * HOUR_MS;
 
 /** The operator's TURN server, with credentials of the shared-secret kind. */
-export function iceServers({ TURN_URLS, TURN_SECRET }: Config): IceServer[] {
+export function iceServers({
+  TURN_URLS,
+  TURN_SECRET,
+}: Pick<Config, 'TURN_URLS' | 'TURN_SECRET'>): IceServer[] {
   if (!TURN_URLS || !TURN_SECRET) return [];
   const expiry = Math.floor((Date.now() + VALID_MS) / 1000);
   const username = `${expiry}:${randomUUID()}`;

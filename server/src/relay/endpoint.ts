@@ -1,14 +1,18 @@
-import { createSocket } from 'node:dgram';
+import { createSocket, type Socket } from 'node:dgram';
 import { lookup } from 'node:dns/promises';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { IceUdpMuxListener } from 'node-datachannel';
 import type { RelaySettings } from './protocol';
+import { TurnGate } from './turnGate';
 
-export interface Endpoint extends RelaySettings {
+export interface Endpoint {
+  address: string;
+  port: number;
   bindAddress: string;
   /** Holds the port while there are no links. */
   listener: IceUdpMuxListener;
+  gate?: TurnGate;
 }
 
 const WILDCARDS = ['0.0.0.0', '::'];
@@ -28,13 +32,22 @@ export async function openEndpoint(settings: RelaySettings): Promise<Endpoint> {
     /^127\./.test(address) || own.some(at => at.address === address);
   const bindAddress = isOwn ? address : family === 6 ? '::' : '0.0.0.0';
 
+  const bind = async (port: number): Promise<Socket> => {
+    const socket = createSocket(family === 6 ? 'udp6' : 'udp4');
+    await once(socket.bind(port, bindAddress), 'listening');
+    return socket;
+  };
+
   // The library can neither pick a free port nor say why one is refused.
-  const probe = createSocket(family === 6 ? 'udp6' : 'udp4');
-  await once(probe.bind(settings.port, bindAddress), 'listening');
+  const probe = await bind(settings.port);
   const { port } = probe.address();
   await once(probe.close(), 'close');
-
   const listener = new IceUdpMuxListener(port, bindAddress);
   listener.onUnhandledStunRequest(() => undefined);
-  return { address, port, bindAddress, listener };
+
+  const endpoint = { address, port, bindAddress, listener };
+  if (settings.turnPort === undefined) return endpoint;
+  const inside = isOwn ? address : family === 6 ? '::1' : '127.0.0.1';
+  const outer = await bind(settings.turnPort);
+  return { ...endpoint, gate: new TurnGate(outer, { address: inside, port }) };
 }

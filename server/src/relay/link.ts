@@ -15,8 +15,10 @@ import type { Answer, Kind, LinkAddress, Pass } from './protocol';
 import { slotSsrc, writeOffer } from './sdp';
 import { Allowance, OVERHEAD_BITRATE, sendProfile } from './sendRate';
 import { Source } from './source';
+import type { TurnGate } from './turnGate';
 
-const CONNECT_WITHIN_MS = 20_000;
+/** Even in silence, a microphone that is on sends a few packets a second. */
+const STALLED_AFTER_SECONDS = 3;
 /** The library keeps state for each sender that a member's RTCP names. */
 const MAX_RTCP_SENDERS = 32;
 
@@ -32,7 +34,9 @@ export class Link {
   readonly #connection: Connection;
   readonly #downlink: Downlink;
   readonly #allowance = new Allowance(sendProfile(1).maxBitrate);
-  readonly #openedAt = performance.now();
+  #answeredAt?: number;
+  #leaveGate?: () => void;
+  #silentSeconds = 0;
   /** The longest vacant comes first, so a slot changes hands as late as it can. */
   #slots: Slot[];
   /** By SSRC. */
@@ -44,7 +48,7 @@ export class Link {
     public pass: Pass,
     slots: number,
     private readonly endpoint: Endpoint,
-    private readonly events: ConnectionEvents
+    events: ConnectionEvents
   ) {
     this.#downlink = new Downlink(slots);
     this.#connection = new Connection(endpoint, events, bytes =>
@@ -62,15 +66,25 @@ export class Link {
     }));
   }
 
-  offer(): string {
+  /** With a `gate`, the member is sent there and not to the relay's own port. */
+  offer(gate?: TurnGate): string {
     const credentials = this.#connection.open();
-    return writeOffer(credentials, this.endpoint, this.#slots.length);
+    this.#leaveGate = gate?.admit(credentials);
+    const { address, port } = this.endpoint;
+    const target = { address, port: gate?.port ?? port };
+    return writeOffer(credentials, target, this.#slots.length);
+  }
+
+  /** How long the member has tried to connect, so far without success. */
+  triedMs(now: number): number {
+    return this.connected ? 0 : now - (this.#answeredAt ?? now);
   }
 
   accept(answer: Answer): void {
     this.sources.audio.ssrc = answer.ssrcs.audio;
     this.sources.video.ssrc = answer.ssrcs.video;
     this.#connection.accept(answer);
+    this.#answeredAt = performance.now();
   }
 
   /** Carries these members, as far as their passes allow, and nobody else. */
@@ -95,17 +109,18 @@ export class Link {
       const paused = !!pass?.video && ++videos > this.#downlink.videos;
       audio.follow(pass?.audio ? sources?.audio : undefined);
       video.follow(pass?.video && !paused ? sources?.video : undefined);
-      return pass ? [{ slot: number, userId: pass.userId, paused }] : [];
+      if (!occupant) return [];
+      const { userId } = occupant.pass;
+      const stalled = occupant.#silentSeconds > STALLED_AFTER_SECONDS;
+      return { slot: number, userId, paused, stalled };
     });
   }
 
   /** Called once a second. */
   review(now: number, { maxBitrate }: SendProfile): void {
-    if (!this.connected) {
-      const late = now - this.#openedAt > CONNECT_WITHIN_MS;
-      if (late) this.events.failed('never connected');
-      return;
-    }
+    if (!this.connected) return;
+    const expected = this.pass.audio || this.pass.video;
+    this.#silentSeconds = expected ? this.#silentSeconds + 1 : 0;
     const { audio, video } = this.sources;
     audio.report(now);
     video.report(now);
@@ -119,6 +134,7 @@ export class Link {
   close(): void {
     this.carry([]);
     this.#connection.close();
+    this.#leaveGate?.();
   }
 
   #outlet(kind: Kind, slot: number): Outlet {
@@ -136,6 +152,7 @@ export class Link {
 
   /** Throws on anything that a member's app would not send, which ends the link. */
   #receive(bytes: Buffer): void {
+    this.#silentSeconds = 0;
     if (!this.#allowance.spend(bytes.length)) throw new Error('over its rate');
     if (isRtcp(bytes)) {
       const senders = this.#rtcpSenders.add(bytes.readUInt32BE(4));

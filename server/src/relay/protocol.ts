@@ -7,6 +7,8 @@ export interface RelaySettings {
   address: string;
   /** 0 picks a free one. */
   port: number;
+  /** Where members arrive through TURN, if there is a TURN server. */
+  turnPort?: number;
 }
 
 /** Someone who may be in a room, and what may be forwarded from them. */
@@ -48,7 +50,7 @@ export type Order =
 
 export type LinkNotice = LinkAddress &
   (
-    | { type: 'offer'; sdp: string }
+    | { type: 'offer'; sdp: string; viaTurn: boolean }
     | { type: 'view'; view: Omit<LiveView, 'linkId'> }
     | { type: 'dropped'; reason: string }
   );

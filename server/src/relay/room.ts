@@ -3,6 +3,10 @@ import { Link } from './link';
 import type { Answer, LinkAddress, LinkNotice, Pass } from './protocol';
 import { sendProfile } from './sendRate';
 
+/** A member who has not got through by then is offered TURN, if there is any. */
+const DIRECT_WITHIN_MS = 3000;
+const CONNECT_WITHIN_MS = 20_000;
+
 function mayMeet({ pass: a }: Link, { pass: b }: Link): boolean {
   return !a.hiddenFrom.includes(b.userId) && !b.hiddenFrom.includes(a.userId);
 }
@@ -13,6 +17,8 @@ export class RelayRoom {
   #speakers = '';
   /** By socket id. */
   readonly #links = new Map<string, Link>();
+  /** By socket id: how many links never got through. Each changes the route. */
+  readonly #misses = new Map<string, number>();
   readonly #lastViews = new WeakMap<Link, string>();
 
   constructor(
@@ -27,6 +33,9 @@ export class RelayRoom {
       const pass = this.#passOf(socketId);
       if (pass) link.pass = pass;
       else this.#close(socketId);
+    }
+    for (const socketId of this.#misses.keys()) {
+      if (!this.#passOf(socketId)) this.#misses.delete(socketId);
     }
     this.#route();
   }
@@ -44,7 +53,10 @@ export class RelayRoom {
       failed: reason => this.drop(address, reason),
     });
     this.#links.set(address.socketId, link);
-    this.notify({ ...address, type: 'offer', sdp: link.offer() });
+    const misses = this.#misses.get(address.socketId) ?? 0;
+    const gate = misses % 2 === 1 ? this.endpoint.gate : undefined;
+    const sdp = link.offer(gate);
+    this.notify({ ...address, type: 'offer', sdp, viaTurn: !!gate });
   }
 
   answer(address: LinkAddress, answer: Answer): void {
@@ -60,9 +72,16 @@ export class RelayRoom {
 
   /** Called ten times a second. */
   tick(): void {
-    for (const { sources } of this.#links.values()) {
-      sources.audio.chase();
-      sources.video.chase();
+    const now = performance.now();
+    for (const [socketId, link] of this.#links) {
+      link.sources.audio.chase();
+      link.sources.video.chase();
+      const hurried = this.endpoint.gate && !this.#misses.has(socketId);
+      if (
+        link.triedMs(now) > (hurried ? DIRECT_WITHIN_MS : CONNECT_WITHIN_MS)
+      ) {
+        this.drop(link.address, 'never connected');
+      }
     }
     const speakers = this.#speaking().map(({ pass }) => pass.userId);
     if (speakers.join() !== this.#speakers) this.#route();
@@ -112,7 +131,12 @@ export class RelayRoom {
   }
 
   #close(socketId: string): void {
-    this.#links.get(socketId)?.close();
+    const link = this.#links.get(socketId);
+    if (!link) return;
+    if (link.triedMs(performance.now()) > DIRECT_WITHIN_MS) {
+      this.#misses.set(socketId, (this.#misses.get(socketId) ?? 0) + 1);
+    }
+    link.close();
     this.#links.delete(socketId);
   }
 }

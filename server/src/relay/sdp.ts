@@ -79,7 +79,7 @@ function transportOf({
 /** What a member is offered: a pair of sections to send in, and a pair for each slot. */
 export function writeOffer(
   credentials: Credentials,
-  { address, port }: RelaySettings,
+  { address, port }: Pick<RelaySettings, 'address' | 'port'>,
   slots: number
 ): string {
   const section = (kind: Kind, more: Partial<Section>): Section => ({

@@ -16,6 +16,8 @@ import { PAYLOAD_TYPE } from './sdp';
 /** Packets kept for resending: a few seconds of video. A power of two. */
 const KEPT = 512;
 const KEPT_REPORTS = 8;
+/** Apps report about once a second, and each report goes to the whole room. */
+const REPORT_EVERY_MS = 200;
 const MAX_RESEND_REQUESTS = 5;
 /** A longer gap is mended sooner by a keyframe. */
 const MAX_GAP = 100;
@@ -78,9 +80,11 @@ export class Source {
   }
 
   receiveReport(info: RtcpSenderInfo): void {
+    const at = performance.now();
+    if (at - (this.#reports[0]?.at ?? -Infinity) < REPORT_EVERY_MS) return;
     const stamp = reportStamp(info.ntpTimestamp);
     const older = this.#reports.slice(0, KEPT_REPORTS);
-    this.#reports = [{ stamp, at: performance.now() }, ...older];
+    this.#reports = [{ stamp, at }, ...older];
     for (const listener of this.listeners) listener.forwardReport(info);
   }
 

@@ -1,4 +1,4 @@
-import { createHmac, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { GenericNack, RtcpSenderInfo, RtcpSrPacket } from 'werift-rtp';
 import { afterEach, describe, expect, it } from 'vitest';
 import { codeOf } from '../../../testing/client';
@@ -14,14 +14,7 @@ import { makeSpark } from '../../../testing/sparks';
 import { serverForSuite } from '../../../testing/suite';
 import { resendRequest } from '../../relay/packets';
 
-const TURN_SECRET = 'a secret shared with the TURN server';
-const server = serverForSuite({
-  env: {
-    TURN_URLS: 'turn:127.0.0.1:3478, turns:127.0.0.1:5349',
-    TURN_SECRET,
-    LOG_LEVEL: 'silent',
-  },
-});
+const server = serverForSuite({ env: { LOG_LEVEL: 'silent' } });
 
 let all = [];
 afterEach(() => all.splice(0).forEach(guest => guest.close()));
@@ -136,23 +129,26 @@ describe('who is forwarded', () => {
     }
   });
 
-  it('offers one loopback port, and TURN credentials that expire', async () => {
+  it('offers one loopback port, and no outside server', async () => {
     const { guests } = await openRoom();
     const [first, second] = guests.map(({ peer }) => peer.offer);
     const candidates = first.sdp.match(/^a=candidate.*/gm);
     expect(candidates).toEqual([expect.stringContaining(' 127.0.0.1 ')]);
     expect(second.sdp.match(/^a=candidate.*/gm)).toEqual(candidates);
-
-    const [{ urls, username, credential }] = first.iceServers;
-    expect(urls).toEqual(['turn:127.0.0.1:3478', 'turns:127.0.0.1:5349']);
-    expect(credential).toBe(
-      createHmac('sha1', TURN_SECRET).update(username).digest('base64')
-    );
-    expect((parseInt(username) - Date.now() / 1000) / 3600).toBeCloseTo(4, 1);
+    expect(first.iceServers).toEqual([]);
   });
 });
 
 describe('weak links', () => {
+  it('tells the others while nothing comes from a member whose camera is on', async () => {
+    const { guests } = await openRoom();
+    const [ana, bo] = guests;
+    await hear(guests, bo, ana);
+    const stalled = () => bo.peer.view().slots[0].stalled;
+    expect(await talkUntil([bo], stalled)).toBe(true);
+    await talkUntil(guests, () => !stalled());
+  });
+
   it('asks a publisher for what was lost, and resends to a subscriber', async () => {
     const { guests } = await openRoom();
     const [ana, bo] = guests;
