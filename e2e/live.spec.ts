@@ -166,6 +166,15 @@ test('a room outlasts a dead relay, a lost connection and a closed app', async (
     expect(await capturedTracks(anaPage)).toEqual(['ended', 'ended']);
   });
 
+  await test.step('a second tab leaves the call to the first', async () => {
+    const tab = await benPage.context().newPage();
+    await tab.goto('/');
+    await button(tab, 'Settings').click();
+    await expect(button(tab, 'Sign out')).toBeVisible();
+    await tab.close();
+    await expectMoving(anaPage, BEN);
+  });
+
   await test.step('the app is closed and opened again', async () => {
     const context = benPage.context();
     await benPage.close();

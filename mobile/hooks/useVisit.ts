@@ -1,8 +1,9 @@
-import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, useId, useState } from 'react';
 import { AppState } from 'react-native';
 import { api } from '../services/api/base';
 import { createRoomMedia } from '../services/live';
+import { markTabInRoom } from '../services/live/tabs';
 import { Visit, type VisitState } from '../services/live/visit';
 import { selectSocketConnected } from '../store/connection';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -15,6 +16,16 @@ export interface RoomVisit {
   state: VisitState;
 }
 
+/** A browser drops its wake lock in the background, so each return asks anew. */
+function useAwake(awake: boolean): void {
+  const tag = useId();
+  useEffect(() => {
+    if (!awake) return;
+    activateKeepAwakeAsync(tag).catch(() => undefined);
+    return () => void deactivateKeepAwake(tag).catch(() => undefined);
+  }, [awake, tag]);
+}
+
 /** Sits in the room for as long as the caller is mounted. */
 export function useVisit(roomId: string): RoomVisit | undefined {
   const dispatch = useAppDispatch();
@@ -24,7 +35,8 @@ export function useVisit(roomId: string): RoomVisit | undefined {
   const seated = current?.state.seated;
   const ended = current?.state.ending !== undefined;
 
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useAwake(!ended && !current?.state.inBackground);
+  useEffect(() => (seated ? markTabInRoom() : undefined), [seated]);
 
   useEffect(() => {
     const opened: Visit = new Visit(roomId, createRoomMedia(), state =>

@@ -30,7 +30,8 @@ function transceiver(pcId, mid) {
 }
 
 export const phone = {
-  allowed: true,
+  /** A promise plays a question that is still open. */
+  allowed: true as boolean | Promise<boolean>,
   /** The ids of tracks that hold a device. */
   capturing: new Set<string>(),
   /** By sender id, what the newest connection sends. */
@@ -111,4 +112,6 @@ Object.assign(NativeModules, {
 jest.spyOn(console, 'log').mockImplementation(() => undefined);
 jest
   .spyOn(PermissionsAndroid, 'request')
-  .mockImplementation(async () => (phone.allowed ? 'granted' : 'denied'));
+  .mockImplementation(async () =>
+    (await phone.allowed) ? 'granted' : 'denied'
+  );

@@ -379,6 +379,7 @@ CREATE INDEX "users_push_token_index" ON "users" USING btree ("push_token") WHER
 CREATE INDEX "users_deleted_at_index" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "room_guests_user_id_rung_at_index" ON "room_guests" USING btree ("user_id","rung_at");--> statement-breakpoint
 CREATE INDEX "room_guests_by_user_id_index" ON "room_guests" USING btree ("by_user_id");--> statement-breakpoint
+CREATE INDEX "room_guests_rung_at_index" ON "room_guests" USING btree ("rung_at") WHERE "room_guests"."rung_at" is not null and "room_guests"."reason" <> 'knock';--> statement-breakpoint
 CREATE UNIQUE INDEX "room_members_user_id_room_id_index" ON "room_members" USING btree ("user_id","room_id") WHERE "room_members"."left_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "room_members_one_room" ON "room_members" USING btree ("user_id") WHERE "room_members"."left_at" is null and "room_members"."state" <> 'held';--> statement-breakpoint
 CREATE INDEX "room_members_room_id_left_at_index" ON "room_members" USING btree ("room_id","left_at");--> statement-breakpoint

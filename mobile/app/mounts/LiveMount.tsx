@@ -2,6 +2,7 @@ import { ROOM } from '@lvm/core';
 import { useEffect, type ReactElement } from 'react';
 import { enterRoom, useRings } from '../../hooks/useRings';
 import { STAY_NOTED_EVERY_MS } from '../../hooks/useVisit';
+import { isAnyTabInRoom } from '../../services/live/tabs';
 import { useAppStore } from '../../store/hooks';
 import { selectStay } from '../../store/live';
 import { RingBanner } from '../components/live/RingBanner';
@@ -14,9 +15,8 @@ export function LiveMount(): ReactElement | null {
   useEffect(() => {
     const stay = selectStay(store.getState());
     const keptMs = ROOM.reconnectMs + STAY_NOTED_EVERY_MS;
-    if (stay && Date.now() - stay.seenAt < keptMs) {
-      enterRoom(stay.roomId, false);
-    }
+    if (!stay || Date.now() - stay.seenAt >= keptMs) return;
+    void isAnyTabInRoom().then(busy => busy || enterRoom(stay.roomId, false));
   }, [store]);
 
   if (!ring) return null;

@@ -40,6 +40,8 @@ export class Visit {
   };
   private readonly cleanUps: (() => void)[];
   private wantsCamera = false;
+  private cameraRequests = 0;
+  private askedForSeat = false;
   private attempt = 0;
   private timer?: ReturnType<typeof setTimeout>;
   private lapse?: ReturnType<typeof setTimeout>;
@@ -68,18 +70,21 @@ export class Visit {
   setConnected(connected: boolean): void {
     if (this.state.ending) return;
     this.attempt += 1;
+    this.askedForSeat = false;
     clearTimeout(this.timer);
     if (connected) return void this.enter(this.attempt);
     if (!this.state.seated) return;
     this.set({ seated: false });
     this.droppedAt = Date.now();
-    this.lapse = setTimeout(() => this.end('timeout'), ROOM.reconnectMs);
+    this.lapse = setTimeout(() => this.giveUp(), ROOM.reconnectMs);
   }
 
   setInBackground(inBackground: boolean): void {
     const changed = inBackground !== this.state.inBackground;
     this.set({ inBackground });
-    if (changed && this.wantsCamera) this.runCamera();
+    // Android's question is itself a trip to the background: do not ask twice.
+    const asking = this.cameraRequests > 0;
+    if (changed && this.wantsCamera && !asking) void this.runCamera();
   }
 
   goLive(): void {
@@ -96,17 +101,27 @@ export class Visit {
   setCamera(on: boolean): void {
     this.wantsCamera = on;
     this.note('camera', false);
-    this.runCamera();
+    void this.runCamera();
   }
 
   flip(): void {
     this.set({ facing: this.state.facing === 'user' ? 'environment' : 'user' });
-    this.runCamera();
+    void this.runCamera();
   }
 
   leave(): void {
     if (this.state.ending) return;
     this.end('left');
+    this.freeSeat();
+  }
+
+  /** A seat that is granted too late would be kept for as long as the socket lives. */
+  private giveUp(): void {
+    if (this.askedForSeat) this.freeSeat();
+    this.end('timeout');
+  }
+
+  private freeSeat(): void {
     // If this cannot be sent, the seat lapses by itself.
     socket.send('room:leave', { roomId: this.roomId }).catch(() => undefined);
   }
@@ -114,7 +129,8 @@ export class Visit {
   private async enter(attempt: number, failures = 0): Promise<void> {
     // Timers stand still while a phone sleeps.
     const awayMs = Date.now() - (this.droppedAt ?? Date.now());
-    if (awayMs > ROOM.reconnectMs) return this.end('timeout');
+    if (awayMs > ROOM.reconnectMs) return this.giveUp();
+    this.askedForSeat = true;
     try {
       const room = await socket.send('room:join', { roomId: this.roomId });
       if (attempt !== this.attempt) return;
@@ -134,14 +150,17 @@ export class Visit {
     }
   }
 
-  private runCamera(): void {
+  private async runCamera(): Promise<void> {
     if (this.state.ending) return;
-    const on = this.wantsCamera && !this.state.inBackground;
-    this.media.camera(on, this.state.facing).catch(() => {
-      // Android's question is itself a trip to the background: do not ask on return.
+    const due = (): boolean => this.wantsCamera && !this.state.inBackground;
+    const on = due();
+    this.cameraRequests += 1;
+    await this.media.camera(on, this.state.facing).catch(() => {
       this.wantsCamera = false;
       this.note('camera', true);
     });
+    this.cameraRequests -= 1;
+    if (on !== due()) await this.runCamera();
   }
 
   private note(device: Device, refused: boolean): void {

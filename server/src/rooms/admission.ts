@@ -58,7 +58,7 @@ function admitToParty(tx: Tx, duo: Duo, newcomers: string[]): void {
   }
 }
 
-/** The pair, whoever one of the pair brings as a Team, and the guest list. */
+/** The pair while they are Sparks, whoever they bring as a Team, and the guest list. */
 async function admitToSparkTime(
   tx: Tx,
   room: RoomRow,
@@ -69,14 +69,15 @@ async function admitToSparkTime(
     ? await tx.db.select().from(sparks).where(eq(sparks.id, room.sparkId))
     : [];
   const ofThePair = [spark?.userAId, spark?.userBId].includes(duo.memberIds[0]);
-  if (!ofThePair) {
-    const invited = await tx.db.$count(
-      roomGuests,
-      and(eq(roomGuests.roomId, room.id), inArray(roomGuests.userId, newcomers))
-    );
-    if (invited < newcomers.length) throw notFound();
+  if (ofThePair) {
+    if (spark?.status !== 'active') throw roomClosed();
+    return;
   }
-  if (spark?.status !== 'active') throw roomClosed();
+  const invited = await tx.db.$count(
+    roomGuests,
+    and(eq(roomGuests.roomId, room.id), inArray(roomGuests.userId, newcomers))
+  );
+  if (invited < newcomers.length) throw notFound();
 }
 
 /** Refuses unless the room's kind lets these members of `duo` take new seats. */

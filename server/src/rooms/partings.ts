@@ -1,7 +1,9 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Tx } from '../platform/platform';
-import { roomGuests, roomMembers, rooms } from '../schema';
+import { roomGuests, roomMembers, rooms, type SeatRow } from '../schema';
+import { isWelcome } from './admission';
 import { lockRooms, publish } from './lifecycle';
+import { stopRinging } from './rings';
 import { seatsOf } from './roster';
 import { freeSeats } from './seats';
 
@@ -12,19 +14,26 @@ async function republish(tx: Tx, roomIds: string[]): Promise<void> {
 }
 
 /**
- * After a block or unblock between two locked members. Both keep their seats;
- * each one's view of the room, and the media between them, follows the block.
+ * After a block or unblock between two locked members. Those inside keep their
+ * seats; their view of the room, and the media between them, follows the block.
+ * One who is only being rung loses the call, and any seat held with it.
  */
 export async function separateInRooms(
   tx: Tx,
   a: string,
   b: string
 ): Promise<void> {
-  const seats = await seatsOf(tx, [a, b]);
-  await republish(
-    tx,
-    seats.map(seat => seat.roomId)
-  );
+  const roomIds = (await seatsOf(tx, [a, b])).map(seat => seat.roomId);
+  for (const room of await lockRooms(tx, roomIds)) {
+    const heldHere = (seat: SeatRow): boolean =>
+      seat.roomId === room.id && seat.state === 'held';
+    for (const userId of [a, b]) {
+      if (await isWelcome(tx, room, userId)) continue;
+      if (!(await stopRinging(tx, room.id, userId))) continue;
+      await freeSeats(tx, [userId], heldHere, 'removed');
+    }
+  }
+  await republish(tx, roomIds);
 }
 
 /** Puts a locked member out of one room or of all; `bar` keeps them out of that one. */

@@ -1,14 +1,31 @@
 import { MINUTE_MS, type Ring } from '@lvm/core';
-import { and, desc, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  isNotNull,
+  isNull,
+  lte,
+  not,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { after } from '../platform/clock';
 import type { Scope, Tx } from '../platform/platform';
 import { readMember, toPerson } from '../profiles/people';
 import { visibleTo } from '../profiles/visibility';
 import { notify } from '../push/notify';
 import { roomGuests, rooms, sparks, users, type RoomRow } from '../schema';
+import { welcomes } from './admission';
 
 /** A Knock rings for as long as its room is open; other calls, this long. */
 const RING_MS = 5 * MINUTE_MS;
+
+/** SQL: the guest has been rung for long enough. */
+export function rungOut(now: Date): SQL {
+  return sql`(${roomGuests.reason} <> 'knock'
+    and ${lte(roomGuests.rungAt, after(now, -RING_MS))})`;
+}
 
 export interface Call {
   byUserId: string;
@@ -80,11 +97,10 @@ export async function ringsFor(scope: Scope, userId: string): Promise<Ring[]> {
         eq(roomGuests.userId, userId),
         isNotNull(roomGuests.rungAt),
         isNull(rooms.endedAt),
-        sql`${sparks.status} is distinct from 'ended'`,
-        or(
-          eq(roomGuests.reason, 'knock'),
-          gt(roomGuests.rungAt, after(scope.now, -RING_MS))
-        ),
+        sql`(${sparks.status} = 'ended'
+          and ${userId} in (${sparks.userAId}, ${sparks.userBId})) is not true`,
+        not(rungOut(scope.now)),
+        welcomes(rooms.id, userId, scope.now),
         visibleTo(userId, roomGuests.byUserId, scope.now)
       )
     )

@@ -1,17 +1,37 @@
 import { DAY_MS, ROOM } from '@lvm/core';
-import { and, inArray, isNull, lte } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import { scopeOf, type Platform } from '../platform/platform';
 import { transact } from '../platform/transact';
-import { roomMembers, rooms } from '../schema';
-import { lockRooms } from './lifecycle';
+import { roomGuests, roomMembers, rooms } from '../schema';
+import { lockRooms, publish } from './lifecycle';
+import { rungOut } from './rings';
 import { isHere, isTaken } from './roster';
 
 const RENEW_WITHIN_MS = (ROOM.reconnectMs * 2) / 3;
 /** Longer than the week in which someone from a room can be reported. */
 const KEEP_CLOSED_MS = 14 * DAY_MS;
 
-/** Renews this node's leases, frees lapsed seats and closes rooms out of time. */
+/** Takes those who never answered off the tiles of the members who wait for them. */
+async function endRings(platform: Platform): Promise<void> {
+  const { db, now } = scopeOf(platform);
+  const ringing = await db
+    .selectDistinct({ roomId: roomGuests.roomId })
+    .from(roomGuests)
+    .where(rungOut(now));
+  for (const { roomId } of ringing) {
+    await transact(platform, [], async tx => {
+      const [room] = await lockRooms(tx, [roomId]);
+      await tx.db
+        .update(roomGuests)
+        .set({ rungAt: null })
+        .where(and(eq(roomGuests.roomId, roomId), rungOut(now)));
+      if (room && room.status !== 'closed') await publish(tx, roomId);
+    });
+  }
+}
+
+/** Renews this node's leases, and ends the seats, rings and rooms that are out of time. */
 export async function sweepRooms(platform: Platform): Promise<void> {
   const scope = scopeOf(platform);
   const { db, now } = scope;
@@ -51,5 +71,6 @@ export async function sweepRooms(platform: Platform): Promise<void> {
   for (const id of new Set([...lapsed, ...timeUp].map(row => row.roomId))) {
     await transact(platform, [], tx => lockRooms(tx, [id]));
   }
+  await endRings(platform);
   await db.delete(rooms).where(lte(rooms.endedAt, after(now, -KEEP_CLOSED_MS)));
 }

@@ -102,5 +102,8 @@ export const roomGuests = pgTable(
     primaryKey({ columns: [table.roomId, table.userId] }),
     index().on(table.userId, table.rungAt),
     index().on(table.byUserId),
+    index()
+      .on(table.rungAt)
+      .where(sql`${table.rungAt} is not null and ${table.reason} <> 'knock'`),
   ]
 );

@@ -4,6 +4,7 @@ import {
   webRtcModule,
 } from '../../../testing/nativeWebRtc';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Linking, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { aMe, aPerson, settle } from '../../../testing';
@@ -11,6 +12,11 @@ import { aRoom, aSeat, renderRoom, sentAs } from '../../../testing/rooms';
 
 jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(async () => 'data:image/jpeg;base64,AAAA'),
+}));
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
 const me = aMe();
@@ -125,6 +131,27 @@ it('turns the camera off in the background, and on again only if it was on', asy
   expect(devices()).toEqual(['microphone']);
 });
 
+it('asks once for the camera, though the question sends the app to the background', async () => {
+  await enter(false);
+  let answer;
+  phone.allowed = new Promise(resolve => (answer = resolve));
+  await press('Turn camera on');
+  await setAppState('background');
+  await setAppState('active');
+  answer(true);
+  await settle();
+  expect(webRtcModule.getUserMedia).toHaveBeenCalledTimes(1);
+  expect(devices()).toEqual(['user']);
+});
+
+it('keeps the screen awake until the room closes', async () => {
+  const app = await enter();
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await app.emit('room:out', { roomId: room.id, reason: 'closed' });
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
 it('lets a member who refused watch, and leads them to Settings', async () => {
   phone.allowed = false;
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
@@ -157,6 +184,8 @@ it('shows a member whose media stops as Reconnecting, until it returns', async (
   await relay(app, [{ slot: 0, userId: ben.id, paused: false }]);
   expect(screen.queryByText('Reconnecting')).toBeNull();
   expect(videos()[0].streamURL).toBe('slot0');
+  await relay(app, [{ slot: 0, userId: ben.id, stalled: true }]);
+  expect(screen.getByLabelText('Sample Ben, Reconnecting')).toBeVisible();
 });
 
 it('gives up its seat and devices after 30 s offline', async () => {
@@ -169,6 +198,17 @@ it('gives up its seat and devices after 30 s offline', async () => {
   expect(devices()).toEqual([]);
   await app.goOnline();
   expect(sentAs(app, 'room:join')).toHaveLength(1);
+});
+
+it('frees a seat that it asked for too late', async () => {
+  const app = await enter();
+  await app.goOffline();
+  await settle(29_000);
+  app.emitter.answer('room:join', () => new Promise(() => {}));
+  await app.goOnline();
+  await settle(2000);
+  expect(screen.getByText('The connection was lost')).toBeVisible();
+  expect(sentAs(app, 'room:leave')).toEqual([{ roomId: room.id }]);
 });
 
 it('reports with a still of the tile', async () => {

@@ -106,6 +106,46 @@ describe('rooms', () => {
     expect(await codeOf(join(outsider, id))).toBe('NOT_FOUND');
   });
 
+  test('a block ends the call and the held seat of one who is only being rung', async () => {
+    await nextEvening();
+    const [host, leader, partner, guest] = await server.members(4);
+    const id = await partyRoom(server, [host]);
+    await enter(host, id);
+    await join(leader, id, await makeTeam(server, leader, partner));
+    await makeSpark(server, leader, guest);
+    await leader.post(`/v1/rooms/${id}/invites`, { userId: guest.id });
+    for (const rung of [partner, guest]) {
+      await host.post('/v1/blocks', { userId: rung.id });
+      expect((await rung.get('/v1/rings')).rings).toEqual([]);
+      expect(await codeOf(join(rung, id))).toBe('NOT_FOUND');
+    }
+    expect(await states(server, id)).toEqual({
+      [host.id]: 'present',
+      [leader.id]: 'held',
+    });
+  });
+
+  test('whoever stays after the pair has parted can still invite, and waits five minutes', async () => {
+    const { a, b, sparkId, id: roomId } = await sparkTime();
+    const [friend, absent] = await server.members(2);
+    const inside = await enter(a, roomId);
+    await (await enter(b, roomId)).send('room:leave', { roomId });
+    await b.delete(`/v1/sparks/${sparkId}`);
+    for (const guest of [friend, absent]) {
+      await makeSpark(server, a, guest);
+      await a.post(`/v1/rooms/${roomId}/invites`, { userId: guest.id });
+    }
+    expect(await codeOf(join(b, roomId))).toBe('ROOM_CLOSED');
+    expect((await friend.get('/v1/rings')).rings).toMatchObject([{ roomId }]);
+    const coming = await friend.connect();
+    const { awaited, revision } = await coming.send('room:join', { roomId });
+    expect(awaited).toMatchObject([{ id: absent.id }]);
+
+    await server.advance(5 * MINUTE_MS);
+    const later = await inside.next('room:update', r => r.revision > revision);
+    expect(later.awaited).toEqual([]);
+  });
+
   test('a dropped member keeps the seat and its devices for 30 s', async () => {
     const { a, b, id: roomId } = await sparkTime();
     const [dropping, watching] = [
