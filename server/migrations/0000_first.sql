@@ -122,6 +122,7 @@ CREATE TABLE "requests" (
 	"id" uuid NOT NULL,
 	"fingerprint" text NOT NULL,
 	"record_ids" uuid[] NOT NULL,
+	"kept_until" timestamp (3) with time zone,
 	CONSTRAINT "requests_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -372,6 +373,7 @@ CREATE INDEX "handouts_unviewed" ON "handouts" USING btree ("viewer_id") WHERE "
 CREATE INDEX "handouts_author_id_index" ON "handouts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "handouts_partner_id_index" ON "handouts" USING btree ("partner_id") WHERE "handouts"."partner_id" is not null;--> statement-breakpoint
 CREATE INDEX "handouts_handed_at_index" ON "handouts" USING btree ("handed_at");--> statement-breakpoint
+CREATE INDEX "requests_kept_until_index" ON "requests" USING btree ("kept_until") WHERE "requests"."kept_until" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at") WHERE "subscriptions"."check_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_suspended_until_index" ON "users" USING btree ("suspended_until") WHERE "users"."status" = 'suspended';--> statement-breakpoint

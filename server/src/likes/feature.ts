@@ -1,8 +1,8 @@
-import type { LikeRequest, LikeResult } from '@lvm/core';
+import { DAY_MS, type LikeRequest, type LikeResult } from '@lvm/core';
 import { likeRoutes } from '@lvm/core/wire';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Feature } from '../platform/feature';
-import { once } from '../platform/once';
+import { forgetOldRequests, once } from '../platform/once';
 import type { Scope } from '../platform/platform';
 import { prepared } from '../platform/prepared';
 import { notFound } from '../platform/refusal';
@@ -13,6 +13,9 @@ import { handouts } from '../schema';
 import { readSparks } from '../sparks';
 import { involvedIn } from '../teams';
 import { giveLike } from './give';
+
+/** By then its clip is no longer a handout, and a pair is only ever Liked once. */
+const FORGET_AFTER_MS = 30 * DAY_MS;
 
 const handoutOf = prepared(db =>
   db
@@ -47,7 +50,8 @@ async function like(
     involvedIn(scope, callerId, teamId),
     shownIn(scope, callerId, clipId),
   ]);
-  const call = { callerId, id, what: ['like', clipId, teamId ?? null] };
+  const what = ['like', clipId, teamId ?? null];
+  const call = { callerId, id, what, forgetAfterMs: FORGET_AFTER_MS };
   return transact(scope.platform, [...fromIds, ...toIds], async tx => {
     const caller = tx.actor(callerId);
     let first: LikeResult | undefined;
@@ -68,6 +72,7 @@ async function like(
 
 export function likesFeature(): Feature {
   return {
+    sweep: forgetOldRequests,
     register({ route }) {
       route(likeRoutes.like, call => like(call, call.member.id, call.body));
     },

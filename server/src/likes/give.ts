@@ -1,6 +1,8 @@
 import type { LikeResult } from '@lvm/core';
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
+import { only } from '../platform/database';
 import type { Tx } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { notFound, Refusal } from '../platform/refusal';
 import type { Duo } from '../profiles/duo';
 import { canLike } from '../profiles/ownClip';
@@ -21,21 +23,43 @@ async function adopt(tx: Tx, callerId: string, pairs: Pair[]): Promise<void> {
     .where(inArray(likes.id, ids));
 }
 
-async function makeSparks(
-  tx: Tx,
-  duo: Duo,
-  mutual: Pair[]
-): Promise<SparkRow[]> {
-  if (mutual.length === 0) return [];
-  const rows = mutual.map(({ fromId, toId, returned }) => ({
-    userAId: fromId < toId ? fromId : toId,
-    userBId: fromId < toId ? toId : fromId,
-    status: 'active' as const,
-    asTeam: Boolean(duo.teamId ?? returned?.fromTeamId),
-    createdAt: tx.now,
-    lastActivityAt: tx.now,
-  }));
-  return tx.db.insert(sparks).values(rows).returning();
+const NOW = sql.placeholder('now');
+
+const insertLike = prepared(db =>
+  db.insert(likes).values({
+    fromUserId: sql.placeholder('fromId'),
+    toUserId: sql.placeholder('toId'),
+    fromTeamId: sql.placeholder('teamId'),
+    byPartner: sql.placeholder('byPartner'),
+    createdAt: NOW,
+  })
+);
+
+function addLike(tx: Tx, duo: Duo, { fromId, toId }: Pair): Promise<unknown> {
+  const byPartner = fromId !== duo.memberIds[0];
+  const like = { fromId, toId, teamId: duo.teamId, byPartner, now: tx.now };
+  return insertLike(tx.db).execute(like);
+}
+
+const insertSpark = prepared(db =>
+  db
+    .insert(sparks)
+    .values({
+      userAId: sql.placeholder('userAId'),
+      userBId: sql.placeholder('userBId'),
+      status: 'active',
+      asTeam: sql.placeholder('asTeam'),
+      createdAt: NOW,
+      lastActivityAt: NOW,
+    })
+    .returning()
+);
+
+async function addSpark(tx: Tx, duo: Duo, pair: Pair): Promise<SparkRow> {
+  const [userAId, userBId] = [pair.fromId, pair.toId].sort();
+  const asTeam = Boolean(duo.teamId ?? pair.returned?.fromTeamId);
+  const spark = { userAId, userBId, asTeam, now: tx.now };
+  return only(await insertSpark(tx.db).execute(spark));
 }
 
 /**
@@ -63,18 +87,13 @@ export async function giveLike(
     return { sparks: [], limits: await limitsOf(tx, caller) };
   }
 
-  const limits = await spendLike(tx, caller);
-  await tx.db.insert(likes).values(
-    added.map(({ fromId, toId }) => ({
-      fromUserId: fromId,
-      toUserId: toId,
-      fromTeamId: duo.teamId,
-      byPartner: fromId !== caller.id,
-      createdAt: tx.now,
-    }))
-  );
   const mutual = added.filter(pair => pair.returned);
-  const made = await makeSparks(tx, duo, mutual);
+  // Sent together: a refusal at the limit undoes the rest.
+  const [limits, made] = await Promise.all([
+    spendLike(tx, caller),
+    Promise.all(mutual.map(pair => addSpark(tx, duo, pair))),
+    ...added.map(pair => addLike(tx, duo, pair)),
+  ]);
 
   const own = announceSparks(tx, caller.id, made);
   const others = new Set(mutual.flatMap(pair => [pair.toId, pair.fromId]));

@@ -1,8 +1,9 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Scope } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { visibleTo } from '../profiles/visibility';
-import { likes, sparks, users } from '../schema';
+import { likes, sparks } from '../schema';
 import { ofPair } from '../sparks';
 
 /** Two members who may see each other, and what stands between them so far. */
@@ -14,35 +15,40 @@ export interface Pair {
   sparkStatus: 'active' | 'ended' | null;
 }
 
-const giver = alias(users, 'giver');
+const FROM_ID = sql.placeholder('fromId');
+const TO_ID = sql.placeholder('toId');
 const back = alias(likes, 'back');
 
-/** Every giver with every receiver, in one query however many there are. */
-export function readPairs(
-  scope: Scope,
-  fromIds: string[],
-  toIds: string[]
-): Promise<Pair[]> {
-  return scope.db
+const pairOf = prepared(db =>
+  db
     .select({
-      fromId: giver.id,
-      toId: users.id,
       given: { id: likes.id, byPartner: likes.byPartner },
       returned: { id: back.id, fromTeamId: back.fromTeamId },
       sparkStatus: sparks.status,
     })
-    .from(giver)
-    .innerJoin(users, and(inArray(users.id, toIds), ne(users.id, giver.id)))
+    .from(sql`(select) as pair`)
     .leftJoin(
       likes,
-      and(eq(likes.fromUserId, giver.id), eq(likes.toUserId, users.id))
+      and(eq(likes.fromUserId, FROM_ID), eq(likes.toUserId, TO_ID))
     )
-    .leftJoin(
-      back,
-      and(eq(back.fromUserId, users.id), eq(back.toUserId, giver.id))
-    )
-    .leftJoin(sparks, ofPair(giver.id, users.id))
-    .where(
-      and(inArray(giver.id, fromIds), visibleTo(giver.id, users.id, scope.now))
-    );
+    .leftJoin(back, and(eq(back.fromUserId, TO_ID), eq(back.toUserId, FROM_ID)))
+    .leftJoin(sparks, ofPair(FROM_ID, TO_ID))
+    .where(visibleTo(FROM_ID, TO_ID, sql.placeholder('now')))
+);
+
+/** Every giver with every receiver whom they may see, in one round trip. */
+export async function readPairs(
+  { db, now }: Scope,
+  fromIds: string[],
+  toIds: string[]
+): Promise<Pair[]> {
+  const reads = fromIds.flatMap(fromId =>
+    toIds
+      .filter(toId => toId !== fromId)
+      .map(async toId => {
+        const rows = await pairOf(db).execute({ fromId, toId, now });
+        return rows.map(row => ({ fromId, toId, ...row }));
+      })
+  );
+  return (await Promise.all(reads)).flat();
 }

@@ -1,5 +1,6 @@
 import swagger from '@fastify/swagger';
 import { MINUTE_MS } from '@lvm/core';
+import { commands } from '@lvm/core/wire';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -16,6 +17,12 @@ const JSON_LIMIT_BYTES = 64 * 1024;
 const SLOWEST_UPLOAD_MS = 10 * MINUTE_MS;
 // Players and a phone's browser send no headers; these carry nothing unsigned.
 const OPEN_TO_UNPAIRED = /^\/(media|legal)\//;
+
+const SOCKET_API = `Live events use Socket.IO on the same origin, with \`auth: { token }\`.
+
+A client sends ${Object.keys(commands).join(', ')}. Each takes an optional acknowledgement, answered with its result or with \`{ code, message }\`.
+
+The server's main events are message:new (a Message), spark:new (a Spark), knock:new (a Knock) and room:update (a Room), shaped as in the routes below.`;
 
 /** Many clients name JSON on calls that have no body. */
 function allowEmptyJson(app: FastifyInstance): void {
@@ -77,7 +84,11 @@ export async function createHttp(platform: Platform): Promise<FastifyInstance> {
 
   await app.register(swagger, {
     openapi: {
-      info: { title: 'Live Video Meeting', version: '1' },
+      info: {
+        title: 'Live Video Meeting',
+        version: '1',
+        description: SOCKET_API,
+      },
       components: {
         securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
       },

@@ -47,9 +47,9 @@ export interface Tx extends Scope {
   member(id: string): Member;
   /** The same, but refuses one who is suspended or deleted. */
   actor(id: string): Member;
-  /** Sent after the commit, to all of the member's devices. */
+  /** Sent after the commit, to every device of one member or of several. */
   emit<Name extends ServerEventName>(
-    memberId: string,
+    memberIds: string | string[],
     name: Name,
     payload: ServerEvents[Name]
   ): void;

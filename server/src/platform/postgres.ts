@@ -23,11 +23,26 @@ export interface PostgresOptions {
   onInterrupted(): void;
 }
 
+/** Only `query` is called on the client. */
 function connection(client: pg.Pool | pg.PoolClient): Connection {
   return {
     db: drizzle({ client, casing: 'snake_case' }),
     executeSql: (text, values) => client.query(text, values),
   };
+}
+
+/**
+ * Statements started in one turn of the event loop leave in one write, which
+ * costs more than the statements themselves.
+ */
+function batching(client: pg.PoolClient): pg.PoolClient {
+  const { stream } = client.connection;
+  const query = (config: pg.QueryConfig, values?: unknown[]): unknown => {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return client.query(config, values);
+  };
+  return { query } as pg.PoolClient;
 }
 
 /** Nodes that start together take turns; the lock goes with the connection. */
@@ -53,6 +68,8 @@ export async function openPostgres({
     connectionString: url,
     max,
     keepAlive: true,
+    // A new connection must prepare everything again, just when a burst needs it.
+    idleTimeoutMillis: 0,
     pipeline: true,
     options: PLANNER,
     idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
@@ -71,10 +88,13 @@ export async function openPostgres({
     ...connection(pool),
     async transaction(work) {
       const client = await pool.connect();
-      const lent = connections.get(client) ?? connection(client);
+      const lent = connections.get(client) ?? connection(batching(client));
       connections.set(client, lent);
+      // Not waited for, so that it shares a round trip with the first statement.
+      lent
+        .executeSql('begin', [])
+        .catch(() => client.connection.stream.destroy());
       try {
-        await client.query('begin');
         const result = await work(lent);
         await client.query('commit');
         client.release();

@@ -20,7 +20,10 @@ export function prepared<Query>(
   };
 }
 
-/** SQL: `inArray` for a prepared query, whose text cannot follow a list's length. */
+/**
+ * SQL: `inArray` of ids for a prepared query. The sub-select hides the list's
+ * length, for the sake of which PostgreSQL would plan every call anew.
+ */
 export function among(column: SQLWrapper, placeholder: string): SQL {
-  return sql`${column} = any(${sql.placeholder(placeholder)})`;
+  return sql`${column} = any((select ${sql.placeholder(placeholder)}::uuid[])::uuid[])`;
 }

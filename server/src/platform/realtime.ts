@@ -41,22 +41,23 @@ export class Realtime {
     );
   }
 
-  /** To every device of one member. */
+  /** To every device of one member, or of several. */
   emit<Name extends ServerEventName>(
-    memberId: string,
+    memberIds: string | string[],
     name: Name,
     payload: ServerEvents[Name]
   ): void {
-    this.emitTo(memberChannel(memberId), name, payload);
+    this.emitTo([memberIds].flat().map(memberChannel), name, payload);
   }
 
-  /** To one socket, by its id, or to a channel. */
+  /** To one socket, by its id, or to channels. */
   emitTo<Name extends ServerEventName>(
-    target: string,
+    target: string | string[],
     name: Name,
     payload: ServerEvents[Name]
   ): void {
-    this.io.to(target).emit<string>(name, payload);
+    // To no channel at all, Socket.IO would send to everyone.
+    if (target.length > 0) this.io.to(target).emit<string>(name, payload);
   }
 
   async isOnline(memberId: string): Promise<boolean> {

@@ -54,8 +54,8 @@ function createTx(
     member: id => found(locked.find(member => member.id === id)),
     actor: id => requireActive(tx.member(id), tx.now),
     afterCommit: work => void effects.push(work),
-    emit(memberId, name, payload) {
-      effects.push(() => platform.realtime.emit(memberId, name, payload));
+    emit(memberIds, name, payload) {
+      effects.push(() => platform.realtime.emit(memberIds, name, payload));
     },
     async enqueue(job, data) {
       await platform.jobs.store(connection, job, data);

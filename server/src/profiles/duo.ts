@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Scope } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { Refusal } from '../platform/refusal';
 import { partnerships } from '../schema';
 
@@ -13,12 +14,16 @@ export function solo(memberId: string): Duo {
   return { teamId: null, memberIds: [memberId] };
 }
 
-/** The member with their active Team's partner, or alone if they have none. */
-export async function currentDuo(scope: Scope, memberId: string): Promise<Duo> {
-  const [row] = await scope.db
+const partnershipOf = prepared(db =>
+  db
     .select()
     .from(partnerships)
-    .where(eq(partnerships.userId, memberId));
+    .where(eq(partnerships.userId, sql.placeholder('memberId')))
+);
+
+/** The member with their active Team's partner, or alone if they have none. */
+export async function currentDuo(scope: Scope, memberId: string): Promise<Duo> {
+  const [row] = await partnershipOf(scope.db).execute({ memberId });
   return row
     ? { teamId: row.teamId, memberIds: [memberId, row.partnerId] }
     : solo(memberId);

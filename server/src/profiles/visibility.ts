@@ -2,7 +2,8 @@ import { and, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Scope } from '../platform/platform';
 import { blocks, users } from '../schema';
 
-type MemberRef = string | SQLWrapper;
+/** A member's id, or SQL for one. */
+export type MemberRef = string | SQLWrapper;
 
 /** SQL: either has blocked the other. */
 export function blockBetween(a: MemberRef, b: MemberRef): SQL {

@@ -1,4 +1,6 @@
-import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { time } from './columns';
 import { memberId } from './profiles';
 
 /** Facts about this installation, each written once. */
@@ -15,6 +17,13 @@ export const requests = pgTable(
     id: uuid().notNull(),
     fingerprint: text().notNull(),
     recordIds: uuid().array().notNull(),
+    /** Null keeps it for as long as the member. */
+    keptUntil: time(),
   },
-  table => [primaryKey({ columns: [table.userId, table.id] })]
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index()
+      .on(table.keptUntil)
+      .where(sql`${table.keptUntil} is not null`),
+  ]
 );

@@ -1,10 +1,9 @@
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Scope, Tx } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { found } from '../platform/refusal';
-import { visibleTo } from '../profiles/visibility';
+import { visibleTo, type MemberRef } from '../profiles/visibility';
 import { sparks, type SparkRow } from '../schema';
-
-type MemberRef = string | SQLWrapper;
 
 export type SparkSide = typeof sparks.userAId | typeof sparks.userBId;
 
@@ -45,36 +44,25 @@ export function openTo(
   );
 }
 
-async function findOpen(
-  scope: Scope,
-  callerId: string,
+const CALLER_ID = sql.placeholder('callerId');
+const KEY = sql.placeholder('key');
+
+function finderOf(
   which: SQL
-): Promise<ActiveSpark> {
-  const [row] = await scope.db
-    .select()
-    .from(sparks)
-    .where(and(which, openTo(callerId, scope.now)));
-  const spark = found(row);
-  return { ...spark, otherId: otherIn(spark, callerId) };
+): (scope: Scope, callerId: string, key: string) => Promise<ActiveSpark> {
+  const open = and(which, openTo(CALLER_ID, sql.placeholder('now')));
+  const query = prepared(db => db.select().from(sparks).where(open));
+  return async ({ db, now }, callerId, key) => {
+    const spark = found((await query(db).execute({ callerId, key, now }))[0]);
+    return { ...spark, otherId: otherIn(spark, callerId) };
+  };
 }
 
-/** The caller's active Spark, or NOT_FOUND: also across a block or suspension. */
-export function activeSpark(
-  scope: Scope,
-  callerId: string,
-  sparkId: string
-): Promise<ActiveSpark> {
-  return findOpen(scope, callerId, eq(sparks.id, sparkId));
-}
+/** The caller's active Spark by its id, or NOT_FOUND: also across a block or suspension. */
+export const activeSpark = finderOf(eq(sparks.id, KEY));
 
-/** The same, found by the other member. */
-export function activeSparkWith(
-  scope: Scope,
-  callerId: string,
-  otherId: string
-): Promise<ActiveSpark> {
-  return findOpen(scope, callerId, ofPair(callerId, otherId));
-}
+/** The same, by the other member's id. */
+export const activeSparkWith = finderOf(ofPair(CALLER_ID, KEY));
 
 /** SQL: now, or just after the last activity if the clock has not passed it. */
 export function nextActivity(now: string | SQLWrapper): SQL {

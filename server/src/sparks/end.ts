@@ -10,8 +10,7 @@ async function endWhere(tx: Tx, which: SQL | undefined): Promise<SparkRow[]> {
     .where(and(which, eq(sparks.status, 'active')))
     .returning();
   for (const { id, userAId, userBId } of ended) {
-    tx.emit(userAId, 'spark:ended', { id });
-    tx.emit(userBId, 'spark:ended', { id });
+    tx.emit([userAId, userBId], 'spark:ended', { id });
   }
   return ended;
 }

@@ -2,7 +2,8 @@ import { sparkRoutes } from '@lvm/core/wire';
 import type { Feature } from '../platform/feature';
 import { transact } from '../platform/transact';
 import { listSparks, readSpark } from './list';
-import { readMessages, sendMessage } from './messages';
+import { readMessages } from './messages';
+import { sendMessage } from './send';
 import { markRead } from './unread';
 
 export function sparksFeature(): Feature {

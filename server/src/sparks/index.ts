@@ -9,5 +9,5 @@ export {
 } from './active';
 export { endSpark, endSparksOf } from './end';
 export { readSparks, toSpark } from './list';
-export { sendMessage } from './messages';
 export { removeMessage } from './remove';
+export { sendMessage } from './send';

@@ -18,10 +18,11 @@ export async function removeMessage(tx: Tx, id: string): Promise<void> {
   const spark = only(await tx.db.select().from(sparks).where(inSpark));
   const readerId = otherIn(spark, senderId);
   const key = unreadKey(spark, readerId);
+  const later = await receivedAfter(tx, readerId, message);
+  // It was unread if more are unread than came after it.
   await tx.db
     .update(sparks)
     .set({ [key]: sql`${sparks[key]} - 1` })
-    .where(and(inSpark, gt(sparks[key], receivedAfter(tx, readerId, message))));
-  tx.emit(senderId, 'message:removed', { id, sparkId });
-  tx.emit(readerId, 'message:removed', { id, sparkId });
+    .where(and(inSpark, gt(sparks[key], later)));
+  tx.emit([senderId, readerId], 'message:removed', { id, sparkId });
 }

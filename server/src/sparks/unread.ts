@@ -1,9 +1,10 @@
-import { and, count, eq, gt, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, ne, sql } from 'drizzle-orm';
 import { only } from '../platform/database';
 import type { Scope, Tx } from '../platform/platform';
-import { found } from '../platform/refusal';
+import { prepared } from '../platform/prepared';
 import { messages, sparks, type MessageRow, type SparkRow } from '../schema';
 import { activeSpark, openTo } from './active';
+import { messageIn } from './messages';
 
 export function unreadKey(
   spark: SparkRow,
@@ -31,36 +32,45 @@ export async function totalUnread(
   return only(rows).total;
 }
 
-export async function messageIn(
-  scope: Scope,
-  sparkId: string,
-  messageId: string
-): Promise<MessageRow> {
-  const [message] = await scope.db
-    .select()
-    .from(messages)
-    .where(and(eq(messages.id, messageId), eq(messages.sparkId, sparkId)));
-  return found(message);
-}
+const SPARK_ID = sql.placeholder('sparkId');
 
-/** SQL: how many messages the reader was sent after this one. */
-export function receivedAfter(
-  scope: Scope,
-  readerId: string,
-  message: MessageRow
-): SQL {
-  return sql`${scope.db
+const countReceived = prepared(db =>
+  db
     .select({ received: count() })
     .from(messages)
     .where(
       and(
-        eq(messages.sparkId, message.sparkId),
-        gt(messages.position, message.position),
-        ne(messages.senderId, readerId),
+        eq(messages.sparkId, SPARK_ID),
+        gt(messages.position, sql.placeholder('position')),
+        ne(messages.senderId, sql.placeholder('readerId')),
         isNull(messages.removedAt)
       )
-    )}`;
+    )
+);
+
+/** How many messages the reader was sent after this one. */
+export async function receivedAfter(
+  { db }: Scope,
+  readerId: string,
+  { sparkId, position }: MessageRow
+): Promise<number> {
+  const rows = await countReceived(db).execute({ sparkId, position, readerId });
+  return only(rows).received;
 }
+
+const lockSpark = prepared(db =>
+  db.select().from(sparks).where(eq(sparks.id, SPARK_ID)).for('no key update')
+);
+
+const storeUnread = prepared(db =>
+  db
+    .update(sparks)
+    .set({
+      unreadA: sql`${sql.placeholder('unreadA')}`,
+      unreadB: sql`${sql.placeholder('unreadB')}`,
+    })
+    .where(eq(sparks.id, SPARK_ID))
+);
 
 /** With `upTo`, a message that the reader has not been shown yet stays unread. */
 export async function markRead(
@@ -69,19 +79,16 @@ export async function markRead(
   sparkId: string,
   upTo: string | undefined
 ): Promise<void> {
-  const spark = await activeSpark(tx, readerId, sparkId);
-  const key = unreadKey(spark, readerId);
-  const left = upTo
-    ? receivedAfter(tx, readerId, await messageIn(tx, sparkId, upTo))
-    : 0;
-  if (spark[key] === 0) return;
-  const inSpark = eq(sparks.id, sparkId);
+  const [open, shown] = await Promise.all([
+    activeSpark(tx, readerId, sparkId),
+    upTo ? messageIn(tx, sparkId, upTo) : undefined,
+  ]);
+  const key = unreadKey(open, readerId);
+  if (open[key] === 0) return;
   // Locked first, so that no message arrives while the rest are counted.
-  await tx.db.select().from(sparks).where(inSpark).for('no key update');
-  const rows = await tx.db
-    .update(sparks)
-    .set({ [key]: sql`least(${sparks[key]}, ${left})` })
-    .where(inSpark)
-    .returning();
-  tx.emit(readerId, 'spark:read', { id: sparkId, unread: only(rows)[key] });
+  const spark = only(await lockSpark(tx.db).execute({ sparkId }));
+  const left = shown ? await receivedAfter(tx, readerId, shown) : 0;
+  const unread = Math.min(spark[key], left);
+  await storeUnread(tx.db).execute({ ...spark, sparkId, [key]: unread });
+  tx.emit(readerId, 'spark:read', { id: sparkId, unread });
 }

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@lvm/core';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { codeOf } from '../../../testing/client';
 import { meet } from '../../../testing/lounge';
@@ -11,7 +13,7 @@ import {
   sparkedWith,
 } from '../../../testing/sparks';
 import { serverForSuite } from '../../../testing/suite';
-import { blocks } from '../../schema';
+import { blocks, requests } from '../../schema';
 
 const server = serverForSuite();
 const ids = (...members) => members.map(member => member.id).sort();
@@ -57,6 +59,24 @@ describe('a solo Like', () => {
       await codeOf(ana.post('/v1/likes', { ...call, clipId: cy.clipId }))
     ).toBe('INVALID_INPUT');
     expect(await likesLeft(ana)).toBe(49);
+  });
+
+  it('is forgotten after a month, when a repeat can no longer count', async () => {
+    const [ana, bo] = await filmed(server, 2);
+    await meet(ana, bo);
+    const call = { id: randomUUID(), clipId: bo.clipId };
+    const remembered = () =>
+      server.db.$count(requests, eq(requests.id, call.id));
+    await ana.post('/v1/likes', call);
+
+    await server.advance(29 * DAY_MS);
+    expect(await codeOf(ana.post('/v1/likes', call))).toBe('OK');
+    await server.advance(2 * DAY_MS);
+    expect(await remembered()).toBe(0);
+    expect(await codeOf(ana.post('/v1/likes', call))).toBe('NOT_FOUND');
+    await handOut(server, ana, bo);
+    await ana.post('/v1/likes', call);
+    expect(await likesLeft(ana)).toBe(50);
   });
 
   it('spends nothing when refused', async () => {

@@ -62,6 +62,12 @@ describe('the API', () => {
     ]);
   });
 
+  test('an id that cannot exist is answered like one that does not', async () => {
+    const member = await server.signUp();
+    const refusal = id => member.get(`/v1/sparks/${id}`).catch(String);
+    expect(await refusal('x')).toBe(await refusal(member.id));
+  });
+
   test('malformed socket events are refused, and the socket lives on', async () => {
     const device = await (await server.signUp()).connect();
     for (const [name, payload] of [
@@ -92,10 +98,11 @@ describe('the API', () => {
   });
 
   test('publishes itself as OpenAPI', async () => {
-    const { paths } = await server.anyone.get('/openapi.json');
+    const { info, paths } = await server.anyone.get('/openapi.json');
     const { schema } =
       paths['/v1/likes'].post.requestBody.content['application/json'];
     expect(schema.required).toEqual(['id', 'clipId']);
+    expect(info.description).toContain('message:send');
   });
 
   test('a database serves one mode only', async () => {

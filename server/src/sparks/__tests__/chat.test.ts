@@ -39,15 +39,23 @@ describe('messages', () => {
     expect((await bo.get(`${path}/messages`)).messages).toEqual([sent]);
   });
 
-  it('are stored once when resent, even under an id that another used', async () => {
+  it('are stored once when resent, however late, even under an id that another used', async () => {
     const { ana, bo, path } = await chat();
     const id = randomUUID();
     const first = await ana.say('one', id);
     const clashing = await bo.say('two', id);
+    await server.advance(400 * DAY_MS);
 
     expect(await ana.say('one', id)).toEqual(first);
     expect(await bo.say('two', id)).toEqual(clashing);
     expect(await codeOf(ana.say('other', id))).toBe('INVALID_INPUT');
+    const sparkId = await makeSpark(server, ana, await server.signUp());
+    const elsewhere = ana.live.send('message:send', {
+      id,
+      sparkId,
+      body: 'one',
+    });
+    expect(await codeOf(elsewhere)).toBe('INVALID_INPUT');
     expect(bodies(await bo.get(`${path}/messages`))).toEqual(['one', 'two']);
     expect((await bo.get(path)).unread).toBe(1);
   });
