@@ -22,17 +22,16 @@ function nextCheck(
   return routine < currentPeriodEnd ? routine : currentPeriodEnd;
 }
 
-async function longestOf(
+/** Longest first. A member has few: one for each time they subscribed anew. */
+function subscriptionsOf(
   scope: Scope,
   userId: string
-): Promise<SubscriptionRow | undefined> {
-  const [row] = await scope.db
+): Promise<SubscriptionRow[]> {
+  return scope.db
     .select()
     .from(subscriptions)
     .where(eq(subscriptions.userId, userId))
-    .orderBy(desc(subscriptions.currentPeriodEnd))
-    .limit(1);
-  return row;
+    .orderBy(desc(subscriptions.currentPeriodEnd));
 }
 
 /** The only writer of `plusUntil`. The member must be locked. */
@@ -62,7 +61,8 @@ export async function record(
   if (written.length === 0) {
     throw new Refusal('BAD_RECEIPT', 'That purchase is on another account.');
   }
-  const plusUntil = (await longestOf(tx, userId))?.currentPeriodEnd;
+  const [longest] = await subscriptionsOf(tx, userId);
+  const plusUntil = longest?.currentPeriodEnd;
   await tx.db.update(users).set({ plusUntil }).where(eq(users.id, userId));
   tx.emit(userId, 'me:changed', {});
 }
@@ -72,7 +72,12 @@ export async function readSubscription(
   userId: string,
   onSale: boolean
 ): Promise<Subscription> {
-  const row = await longestOf(scope, userId);
+  const all = await subscriptionsOf(scope, userId);
+  // One that will be charged again is never hidden behind a longer one that won't.
+  const row =
+    all.find(
+      one => one.status === 'active' && one.currentPeriodEnd > scope.now
+    ) ?? all[0];
   const lapsed =
     row && row.status !== 'past_due' && row.currentPeriodEnd <= scope.now;
   return {

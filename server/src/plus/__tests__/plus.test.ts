@@ -81,10 +81,11 @@ describe('Plus from the local store', () => {
     expect(await standing(member)).toEqual(['expired', '2031-01-22', 50]);
   });
 
-  test("an operator's grant adds to what is left", async () => {
+  test("an operator's grant adds to what is left, and hides no running subscription", async () => {
     await server.setClock('2032-01-01T12:00:00Z');
     const member = await server.signUp({ plus: true });
     await grantPlus(server.platform, member.id, 'weekly');
+    expect(await standing(member)).toEqual(['active', '2032-02-01', 100]);
     await server.setClock('2032-02-05T12:00:00Z');
     expect(await standing(member)).toEqual(['canceled', '2032-02-08', 100]);
   });
