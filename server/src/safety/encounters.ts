@@ -14,6 +14,7 @@ import { alias, unionAll } from 'drizzle-orm/pg-core';
 import { after } from '../platform/clock';
 import type { Scope } from '../platform/platform';
 import { reports, roomMembers, sparks, users } from '../schema';
+import { otherThan, sparkOf } from '../sparks/active';
 import { readPage, type Page, type PageQuery } from './page';
 import { nameAndAge } from './people';
 
@@ -33,8 +34,7 @@ function sharedLately({ db, now }: Scope, memberId: string) {
 
   const bySpark = db
     .select({
-      otherId: sql<string>`case when ${sparks.userAId} = ${memberId}
-        then ${sparks.userBId} else ${sparks.userAId} end`.as('other_id'),
+      otherId: sql<string>`${otherThan(memberId)}`.as('other_id'),
       contextType: sql<ContextType>`'message'`.as('met_by'),
       contextId: sql<string>`${sparks.id}`.as('met_in'),
       at: sql`coalesce(${sparks.endedAt}, ${sparks.lastActivityAt})`
@@ -44,7 +44,7 @@ function sharedLately({ db, now }: Scope, memberId: string) {
     .from(sparks)
     .where(
       and(
-        or(eq(sparks.userAId, memberId), eq(sparks.userBId, memberId)),
+        sparkOf(memberId),
         or(eq(sparks.status, 'active'), gte(sparks.endedAt, since))
       )
     );
@@ -94,7 +94,7 @@ export async function lastTogether(
 }
 
 /** Blocked, suspended and deleted members stay listed: leaving escapes no report. */
-export async function listEncounters(
+export function listEncounters(
   scope: Scope,
   memberId: string,
   query: PageQuery
@@ -105,34 +105,35 @@ export async function listEncounters(
     .from(shared)
     .orderBy(shared.otherId, desc(shared.at))
     .as('latest');
-  const page = await readPage(query, (limit, offset) =>
-    scope.db
-      .select({
-        other: users,
-        contextType: latest.contextType,
-        contextId: latest.contextId,
-        at: latest.at,
-        reportId: reports.id,
-      })
-      .from(latest)
-      .innerJoin(users, eq(users.id, latest.otherId))
-      .leftJoin(
-        reports,
-        and(
-          eq(reports.reporterId, memberId),
-          eq(reports.targetUserId, users.id),
-          eq(reports.status, 'open')
+  return readPage(
+    query,
+    (limit, offset) =>
+      scope.db
+        .select({
+          other: users,
+          contextType: latest.contextType,
+          contextId: latest.contextId,
+          at: latest.at,
+          reportId: reports.id,
+        })
+        .from(latest)
+        .innerJoin(users, eq(users.id, latest.otherId))
+        .leftJoin(
+          reports,
+          and(
+            eq(reports.reporterId, memberId),
+            eq(reports.targetUserId, users.id),
+            eq(reports.status, 'open')
+          )
         )
-      )
-      .orderBy(desc(latest.at), users.id)
-      .limit(limit)
-      .offset(offset)
+        .orderBy(desc(latest.at), users.id)
+        .limit(limit)
+        .offset(offset),
+    ({ other, at, reportId, ...context }) => ({
+      ...context,
+      person: nameAndAge(scope, other),
+      at: at.toISOString(),
+      reported: reportId !== null,
+    })
   );
-  const rows = page.rows.map(({ other, at, reportId, ...context }) => ({
-    ...context,
-    person: nameAndAge(scope, other),
-    at: at.toISOString(),
-    reported: reportId !== null,
-  }));
-  return { ...page, rows };
 }

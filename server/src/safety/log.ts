@@ -12,31 +12,32 @@ export async function logAction(
   await tx.db.insert(moderationLog).values({ ...entry, createdAt: tx.now });
 }
 
-export async function readLog(
+export function readLog(
   { db }: Scope,
   query: PageQuery
 ): Promise<Page<LogEntry>> {
   const moderator = alias(users, 'moderator');
-  const page = await readPage(query, (limit, offset) =>
-    db
-      .select({
-        id: moderationLog.id,
-        action: moderationLog.action,
-        days: moderationLog.days,
-        moderatorName: moderator.displayName,
-        subjectName: users.displayName,
-        createdAt: moderationLog.createdAt,
-      })
-      .from(moderationLog)
-      .innerJoin(users, eq(users.id, moderationLog.subjectId))
-      .leftJoin(moderator, eq(moderator.id, moderationLog.moderatorId))
-      .orderBy(desc(moderationLog.createdAt), moderationLog.id)
-      .limit(limit)
-      .offset(offset)
+  return readPage(
+    query,
+    (limit, offset) =>
+      db
+        .select({
+          id: moderationLog.id,
+          action: moderationLog.action,
+          days: moderationLog.days,
+          moderatorName: moderator.displayName,
+          subjectName: users.displayName,
+          createdAt: moderationLog.createdAt,
+        })
+        .from(moderationLog)
+        .innerJoin(users, eq(users.id, moderationLog.subjectId))
+        .leftJoin(moderator, eq(moderator.id, moderationLog.moderatorId))
+        .orderBy(desc(moderationLog.createdAt), moderationLog.id)
+        .limit(limit)
+        .offset(offset),
+    row => ({
+      ...row,
+      createdAt: row.createdAt.toISOString(),
+    })
   );
-  const rows = page.rows.map(row => ({
-    ...row,
-    createdAt: row.createdAt.toISOString(),
-  }));
-  return { ...page, rows };
 }

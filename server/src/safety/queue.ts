@@ -140,14 +140,14 @@ function toItem(scope: Scope, moderatorId: string, row: Row): QueueItem {
   return item;
 }
 
-export async function readQueue(
+export function readQueue(
   scope: Scope,
   moderatorId: string,
   query: PageQuery
 ): Promise<Page<QueueItem>> {
-  const page = await readPage(query, (limit, offset) =>
-    readRows(scope, moderatorId, limit, offset)
+  return readPage(
+    query,
+    (limit, offset) => readRows(scope, moderatorId, limit, offset),
+    row => toItem(scope, moderatorId, row)
   );
-  const rows = page.rows.map(row => toItem(scope, moderatorId, row));
-  return { ...page, rows };
 }

@@ -5,28 +5,29 @@ import { users } from '../schema';
 import { readPage, type Page, type PageQuery } from './page';
 import { withoutPicture } from './people';
 
-export async function listSuspensions(
+export function listSuspensions(
   scope: Scope,
   query: PageQuery
 ): Promise<Page<Suspension>> {
   const until = users.suspendedUntil;
-  const page = await readPage(query, (limit, offset) =>
-    scope.db
-      .select()
-      .from(users)
-      .where(
-        and(
-          eq(users.status, 'suspended'),
-          or(isNull(until), gt(until, scope.now))
+  return readPage(
+    query,
+    (limit, offset) =>
+      scope.db
+        .select()
+        .from(users)
+        .where(
+          and(
+            eq(users.status, 'suspended'),
+            or(isNull(until), gt(until, scope.now))
+          )
         )
-      )
-      .orderBy(desc(until), users.id)
-      .limit(limit)
-      .offset(offset)
+        .orderBy(desc(until), users.id)
+        .limit(limit)
+        .offset(offset),
+    member => ({
+      person: withoutPicture(scope, member),
+      until: member.suspendedUntil?.toISOString() ?? null,
+    })
   );
-  const rows = page.rows.map(member => ({
-    person: withoutPicture(scope, member),
-    until: member.suspendedUntil?.toISOString() ?? null,
-  }));
-  return { ...page, rows };
 }
