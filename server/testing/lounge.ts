@@ -40,11 +40,14 @@ export async function seedAuthors(server, count, options = {}) {
   const size = file =>
     statSync(packagePath(`server/assets/samples/${sample}/${file}`)).size;
   const now = server.platform.clock.now().toISOString();
-  await server.db.execute(sql`
-    with drafted as materialized (
-      select n, gen_random_uuid() as id, gen_random_uuid() as clip_id,
-             n % nullif(${plusEvery}::int, 0) = 0 as plus
-      from generate_series(1, ${count}::int) n
+  // In id order and with no foreign key checks, a million go in several times faster.
+  const seed = sql`
+    with ids as (
+      select gen_random_uuid() as id, gen_random_uuid() as clip_id
+      from generate_series(1, ${count}::int) order by id
+    ), drafted as materialized (
+      select *, n % nullif(${plusEvery}::int, 0) = 0 as plus
+      from (select *, row_number() over () as n from ids) numbered
     ), made as (
       insert into users (id, display_name, birth_date, timezone, created_at,
                          plus_until, live_clip_id)
@@ -59,7 +62,11 @@ export async function seedAuthors(server, count, options = {}) {
              ${sample}, ${size('video.mp4')}, ${size('poster.jpg')}
       from drafted
     )
-    insert into lounge_tickets (owner_id) select id from drafted order by n`);
+    insert into lounge_tickets (owner_id) select id from drafted`;
+  await server.platform.database.transaction(async ({ db }) => {
+    await db.execute(sql`set local session_replication_role = replica`);
+    await db.execute(seed);
+  });
 }
 
 /** Takes every author out of the draw, so that tests on one server do not meet. */

@@ -1,11 +1,13 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { sign } from '../platform/digest';
 import type { Tx } from '../platform/platform';
-import { visibleTo } from '../profiles/visibility';
+import { prepared } from '../platform/prepared';
 import { likes, shownLikes } from '../schema';
 import {
-  candidatesAmong,
-  newToday,
+  finder,
+  NEW_TODAY,
+  noRow,
+  VIEWER,
   type Candidate,
   type Visit,
 } from './candidates';
@@ -48,33 +50,39 @@ export function admirersTurns(
   });
 }
 
+const findAdmirers = finder({
+  source: sql`select from_user_id as author_id from (
+      select id, from_user_id from ${likes} where to_user_id = ${VIEWER}
+      order by created_at desc limit ${LIKES_READ}) as newest
+    where ${noRow(sql`${shownLikes} as s where s.like_id = newest.id`)}`,
+  also: NEW_TODAY,
+  admirer: sql`true`,
+});
+
 /** Those who Liked the viewer and have not been shown since, in drawing order. */
 export async function waitingAdmirers(visit: Visit): Promise<Candidate[]> {
-  const newest = visit.db
-    .select({ id: likes.id, authorId: likes.fromUserId })
-    .from(likes)
-    .where(eq(likes.toUserId, visit.viewerId))
-    .orderBy(desc(likes.createdAt))
-    .limit(LIKES_READ)
-    .as('newest');
-  const waiting = await visit.db
-    .select({ authorId: newest.authorId })
-    .from(newest)
-    .where(
-      sql`(not exists (select from ${shownLikes} as s where s.like_id = newest.id)
-        and not exists (select from ${likes} as back
-          where back.from_user_id = ${visit.viewerId}
-            and back.to_user_id = newest.from_user_id)
-        and ${visibleTo(visit.viewerId, sql`newest.from_user_id`, visit.now)}) is true`
-    )
-    .limit(LIKES_WEIGHED);
-  const ids = waiting.map(like => like.authorId);
-  const showable = await candidatesAmong(visit, ids, newToday(visit));
-  return weightedShuffle(visit, showable).map(one => ({
-    ...one,
-    admirer: true,
-  }));
+  const waiting = await findAdmirers(visit, { limit: LIKES_WEIGHED });
+  return weightedShuffle(visit, waiting);
 }
+
+const likesShown = prepared(db =>
+  db
+    .insert(shownLikes)
+    .select(
+      db
+        .select({ likeId: likes.id })
+        .from(likes)
+        .where(
+          and(
+            eq(likes.toUserId, VIEWER),
+            sql`${likes.fromUserId} = any(${sql.placeholder('shownIds')})`
+          )
+        )
+        // A Like that is being withdrawn is left out, not a broken reference.
+        .for('key share')
+    )
+    .onConflictDoNothing()
+);
 
 /** The viewer has now seen these members: their Likes have had their chance. */
 export async function markLikesShown(
@@ -82,17 +90,5 @@ export async function markLikesShown(
   viewerId: string,
   shownIds: string[]
 ): Promise<void> {
-  await tx.db
-    .insert(shownLikes)
-    .select(
-      tx.db
-        .select({ likeId: likes.id })
-        .from(likes)
-        .where(
-          and(eq(likes.toUserId, viewerId), inArray(likes.fromUserId, shownIds))
-        )
-        // A Like that is being withdrawn is left out, not a broken reference.
-        .for('key share')
-    )
-    .onConflictDoNothing();
+  await likesShown(tx.db).execute({ viewerId, shownIds });
 }

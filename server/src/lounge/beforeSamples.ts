@@ -1,14 +1,15 @@
-import { and, isNotNull, not } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { users } from '../schema';
-import {
-  candidatesAmong,
-  newToday,
-  type Candidate,
-  type Visit,
-} from './candidates';
+import { finder, NEW_TODAY, type Candidate, type Visit } from './candidates';
 import { weightedShuffle } from './lottery';
 
 const MOST_READ = 256;
+
+const findRealMembers = finder({
+  source: sql`select id as author_id from ${users}
+    where not sample and live_clip_id is not null limit ${MOST_READ}`,
+  also: NEW_TODAY,
+});
 
 /**
  * Where there are sample members, the real ones, held or new. They go first:
@@ -19,15 +20,6 @@ export async function beforeSamples(
   held: Candidate[]
 ): Promise<Candidate[]> {
   if (!visit.platform.config.SAMPLE_MEMBERS) return [];
-  const real = await visit.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(not(users.sample), isNotNull(users.liveClipId)))
-    .limit(MOST_READ);
-  const ids = real.map(member => member.id);
-  const fresh = await candidatesAmong(visit, ids, newToday(visit));
-  return [
-    ...held.filter(one => ids.includes(one.authorId)),
-    ...weightedShuffle(visit, fresh),
-  ];
+  const fresh = await findRealMembers(visit);
+  return [...held.filter(one => !one.sample), ...weightedShuffle(visit, fresh)];
 }

@@ -1,5 +1,6 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Scope } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { visibleTo } from '../profiles/visibility';
 import { handouts, likes, partnerships, sparks, users } from '../schema';
 
@@ -17,73 +18,99 @@ export interface Candidate {
   authorId: string;
   clipId: string;
   plusUntil: Date | null;
+  sample: boolean;
   teamId: string | null;
   partnerId: string | null;
   /** Chosen for having Liked the viewer. */
-  admirer?: boolean;
+  admirer: boolean;
+}
+
+/** Placeholders for a visit's fields. */
+export const VIEWER = sql`${sql.placeholder('viewerId')}::uuid`;
+export const DAY = sql`${sql.placeholder('day')}::timestamptz`;
+export const NOW = sql`${sql.placeholder('now')}::timestamptz`;
+
+/**
+ * SQL: there is no such row. "offset 0" keeps it one index probe: else the
+ * planner may read all of the viewer's rows, thousands of Likes, into a hash.
+ */
+export function noRow(from: SQL): SQL {
+  return sql`not exists (select from ${from} offset 0)`;
+}
+
+function sparkWith(other: SQL): SQL {
+  return sql`${sparks} as s where s.user_a_id = least(${VIEWER}, ${other})
+    and s.user_b_id = greatest(${VIEWER}, ${other})`;
 }
 
 /** SQL: every exclusion that holds however the author was found. */
-function showable({ viewerId, now }: Visit): SQL {
-  return sql`${users.liveClipId} is not null
-    and not ${users.hiddenByReports}
-    and ${users.id} <> ${viewerId}
-    and not exists (select from ${likes} as l
-      where l.from_user_id = ${viewerId} and l.to_user_id = ${users.id})
-    and not exists (select from ${sparks} as s
-      where s.user_a_id = least(${viewerId}::uuid, ${users.id})
-        and s.user_b_id = greatest(${viewerId}::uuid, ${users.id}))
-    and ${visibleTo(viewerId, users.id, now)}
-    and (${partnerships.partnerId} is null
-      or (${partnerships.partnerId} <> ${viewerId}
-        and not exists (select from ${sparks} as s where s.status = 'ended'
-          and s.user_a_id = least(${viewerId}::uuid, ${partnerships.partnerId})
-          and s.user_b_id = greatest(${viewerId}::uuid, ${partnerships.partnerId}))
-        and ${visibleTo(viewerId, partnerships.partnerId, now)}))`;
-}
+const SHOWABLE = sql`author.live_clip_id is not null
+  and not author.hidden_by_reports
+  and author.id <> ${VIEWER}
+  and ${noRow(sql`${likes} as l
+    where l.from_user_id = ${VIEWER} and l.to_user_id = author.id`)}
+  and ${noRow(sparkWith(sql`author.id`))}
+  and ${visibleTo(VIEWER, sql`author.id`, NOW)}
+  and (team.partner_id is null or (team.partner_id <> ${VIEWER}
+    and ${noRow(sql`${sparkWith(sql`team.partner_id`)} and s.status = 'ended'`)}
+    and ${visibleTo(VIEWER, sql`team.partner_id`, NOW)}))`;
 
 /** SQL: the viewer has not seen the author's Team today, through the partner. */
-export function teamUnseen({ viewerId, day }: Visit): SQL {
-  return sql`(${partnerships.teamId} is null
-    or not exists (select from ${handouts} as h
-      where h.viewer_id = ${viewerId} and h.day = ${day.toISOString()}
-        and h.team_id = ${partnerships.teamId} and h.author_id <> ${users.id}
-        and h.viewed_at is not null))`;
-}
+export const TEAM_UNSEEN = sql`(team.team_id is null
+  or ${noRow(sql`${handouts} as h
+    where h.viewer_id = ${VIEWER} and h.day = ${DAY} and h.team_id = team.team_id
+      and h.author_id <> author.id and h.viewed_at is not null`)})`;
 
 /** SQL: neither this clip nor the author's Team has had its turn today. */
-export function newToday(visit: Visit): SQL {
-  return sql`not exists (select from ${handouts} as h
-      where h.viewer_id = ${visit.viewerId} and h.clip_id = ${users.liveClipId}
-        and h.day = ${visit.day.toISOString()})
-    and ${teamUnseen(visit)}`;
+export const NEW_TODAY = sql`(select h.day from ${handouts} as h
+    where h.viewer_id = ${VIEWER} and h.clip_id = author.live_clip_id)
+  is distinct from ${DAY} and ${TEAM_UNSEEN}`;
+
+interface Search {
+  /** A query with an `author_id` column. Its rows are called `source`. */
+  source: SQL;
+  /** A further condition, on `source`, `author` and `team`. */
+  also?: SQL;
+  admirer?: SQL;
 }
 
-/** Those of `authorIds` whom the viewer may be shown, and who pass `also`. */
-export async function candidatesAmong(
+/** Its second argument fills the search's own placeholders, and may set `limit`. */
+type Finder = (
   visit: Visit,
-  authorIds: string[],
-  also: SQL = sql`true`
-): Promise<Candidate[]> {
-  if (authorIds.length === 0) return [];
-  const rows = await visit.db
-    .select({
-      authorId: users.id,
-      clipId: sql<string>`${users.liveClipId}`,
-      plusUntil: users.plusUntil,
-      teamId: partnerships.teamId,
-      partnerId: partnerships.partnerId,
-    })
-    .from(users)
-    .leftJoin(partnerships, eq(partnerships.userId, users.id))
-    .where(
-      and(
-        sql`${users.id} = any(${sql.param(authorIds)}::uuid[])`,
-        // "is true" keeps these as index probes per author: as joins, they
-        // take longer to plan than to run.
-        sql`(${also} and ${showable(visit)}) is true`
+  values?: { limit?: number } & Record<string, unknown>
+) => Promise<Candidate[]>;
+
+/**
+ * One statement that finds those of a source whom the viewer may be shown. The
+ * lateral join checks them one by one, in the source's order, and stops at `limit`.
+ */
+export function finder({
+  source,
+  also = sql`true`,
+  admirer = sql`false`,
+}: Search): Finder {
+  const query = prepared(db =>
+    db
+      .select({
+        authorId: sql<string>`source.author_id`,
+        clipId: sql<string>`shown.live_clip_id`,
+        plusUntil: sql`shown.plus_until`.mapWith(users.plusUntil),
+        sample: sql<boolean>`shown.sample`,
+        teamId: sql<string | null>`shown.team_id`,
+        partnerId: sql<string | null>`shown.partner_id`,
+        admirer: sql<boolean>`${admirer}`,
+      })
+      // "is true" saves planning the conditions as joins.
+      .from(
+        sql`(${source}) as source, lateral (
+          select live_clip_id, plus_until, sample, team_id, partner_id
+          from ${users} as author
+          left join ${partnerships} as team on team.user_id = author.id
+          where author.id = source.author_id and (${also} and ${SHOWABLE}) is true
+          offset 0) as shown`
       )
-    );
-  const byId = new Map(rows.map(row => [row.authorId, row]));
-  return authorIds.flatMap(id => byId.get(id) ?? []);
+      .limit(sql.placeholder('limit'))
+  );
+  return (visit, values) =>
+    query(visit.db).execute({ limit: null, ...visit, ...values });
 }

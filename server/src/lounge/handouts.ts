@@ -1,12 +1,17 @@
 import { DAY_MS } from '@lvm/core';
-import { and, desc, eq, inArray, isNull, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { only } from '../platform/database';
 import { scopeOf, type Platform } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { countedViews, handouts, likes } from '../schema';
 import {
-  candidatesAmong,
-  teamUnseen,
+  DAY,
+  finder,
+  noRow,
+  NOW,
+  TEAM_UNSEEN,
+  VIEWER,
   type Candidate,
   type Visit,
 } from './candidates';
@@ -33,23 +38,13 @@ export async function markUnplayable(
 }
 
 /** Clips handed out and not viewed that may still be shown, in their order. */
-export async function stillOnOffer(visit: Visit): Promise<Candidate[]> {
-  const rows = await visit.db
-    .select({ authorId: handouts.authorId, clipId: handouts.clipId })
-    .from(handouts)
-    .where(
-      and(
-        eq(handouts.viewerId, visit.viewerId),
-        isNull(handouts.viewedAt),
-        not(handouts.unplayable)
-      )
-    )
-    .orderBy(handouts.position, desc(handouts.handedAt));
-  const clipIds = new Set(rows.map(row => row.clipId));
-  const authorIds = [...new Set(rows.map(row => row.authorId))];
-  const showable = await candidatesAmong(visit, authorIds, teamUnseen(visit));
-  return showable.filter(candidate => clipIds.has(candidate.clipId));
-}
+export const stillOnOffer = finder({
+  source: sql`select author_id, clip_id, admirer from ${handouts}
+    where viewer_id = ${VIEWER} and viewed_at is null and not unplayable
+    order by position, handed_at desc`,
+  also: sql`author.live_clip_id = source.clip_id and ${TEAM_UNSEEN}`,
+  admirer: sql`source.admirer`,
+});
 
 export interface Ledger {
   /** How many clips were handed out today. */
@@ -62,56 +57,56 @@ export interface Ledger {
   liked: number;
 }
 
-export async function todaysLedger(visit: Visit): Promise<Ledger> {
+const ledger = prepared(db => {
   const unviewed = isNull(handouts.viewedAt);
-  const rows = await visit.db
+  const notLiked = noRow(sql`${likes} as l where l.from_user_id = ${VIEWER}
+    and l.to_user_id = handouts.author_id and l.from_team_id is null`);
+  return db
     .select({
       handed: sql<number>`count(*)::int`,
       admirers: sql<number>`(count(*) filter (where ${handouts.admirer}))::int`,
       unviewedIds: sql<
         string[]
       >`coalesce(array_agg(${handouts.clipId}::text) filter (where ${unviewed}), '{}')`,
-      liked: sql<number>`(count(*) filter (where ${unviewed} and exists (
-        select from ${likes} as l where l.from_user_id = ${visit.viewerId}
-          and l.to_user_id = handouts.author_id and l.from_team_id is null)))::int`,
+      liked: sql<number>`(count(*) filter (where ${unviewed} and not (${notLiked})))::int`,
     })
     .from(handouts)
-    .where(
-      and(eq(handouts.viewerId, visit.viewerId), eq(handouts.day, visit.day))
-    );
-  return only(rows);
+    .where(and(eq(handouts.viewerId, VIEWER), eq(handouts.day, DAY)));
+});
+
+export async function todaysLedger(visit: Visit): Promise<Ledger> {
+  return only(await ledger(visit.db).execute({ ...visit }));
 }
 
-export async function handOut(visit: Visit, page: Candidate[]): Promise<void> {
-  if (page.length === 0) return;
-  const { viewerId, day, now: handedAt } = visit;
-  const fresh = { day, handedAt, viewedAt: null, unplayable: false };
-  await visit.db
+const pageHanded = prepared(db =>
+  db
     .insert(handouts)
-    .values(
-      page.map(
-        ({ clipId, authorId, teamId, partnerId, admirer }, position) => ({
-          ...fresh,
-          viewerId,
-          clipId,
-          authorId,
-          teamId,
-          partnerId,
-          admirer,
-          position,
-        })
-      )
+    // Every column, in the table's order.
+    .select(
+      sql`select ${VIEWER}, "clipId", "authorId", "teamId", "partnerId", ${DAY},
+          ${NOW}, ordinality - 1, null, false, admirer
+        from rows from (json_to_recordset(${sql.placeholder('page')}::text::json) as (
+          "clipId" uuid, "authorId" uuid, "teamId" uuid, "partnerId" uuid, admirer boolean
+        )) with ordinality`
     )
     .onConflictDoUpdate({
       target: [handouts.viewerId, handouts.clipId],
       set: {
-        ...fresh,
         teamId: sql`excluded.team_id`,
         partnerId: sql`excluded.partner_id`,
+        day: sql`excluded.day`,
+        handedAt: sql`excluded.handed_at`,
         position: sql`excluded.position`,
-        admirer: sql`${handouts.admirer} or excluded.admirer`,
+        viewedAt: null,
+        unplayable: false,
+        admirer: sql`excluded.admirer
+          or (${handouts.admirer} and ${handouts.day} = excluded.day)`,
       },
-    });
+    })
+);
+
+export async function handOut(visit: Visit, page: Candidate[]): Promise<void> {
+  await pageHanded(visit.db).execute({ ...visit, page: JSON.stringify(page) });
 }
 
 export async function pruneHandouts(platform: Platform): Promise<void> {
@@ -121,6 +116,6 @@ export async function pruneHandouts(platform: Platform): Promise<void> {
     db.execute(sql`delete from ${table} where ctid = any(array(
       select ctid from ${table} where ${since} < ${cutoff}
       limit ${PRUNED_AT_ONCE} for update skip locked))`);
-  await prune(handouts, handouts.handedAt);
+  await prune(handouts, handouts.day);
   await prune(countedViews, countedViews.countedAt);
 }

@@ -1,17 +1,14 @@
 import { PLUS, tierOf } from '@lvm/core';
 import { eq, max, sql } from 'drizzle-orm';
+import { only } from '../platform/database';
 import type { Tx } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { loungeTickets, type ClipRow } from '../schema';
-import {
-  candidatesAmong,
-  newToday,
-  type Candidate,
-  type Visit,
-} from './candidates';
+import { finder, NEW_TODAY, type Candidate, type Visit } from './candidates';
 import type { Lineup } from './lineup';
 
-const FEWEST_PROBES = 32;
-const WIDE_PROBES = 512;
+/** How many tickets each round may look up, before a run of them is read. */
+const PROBES = [128, 512];
 /** A pool this small is read whole straight away. */
 const SMALL_POOL = 256;
 /** The most owners that one page ever reads, whatever the size of the pool. */
@@ -39,27 +36,34 @@ export function weightedShuffle(visit: Visit, pool: Candidate[]): Candidate[] {
     .map(({ one }) => one);
 }
 
-async function holders(visit: Visit, numbers: number[]): Promise<Candidate[]> {
-  const rows = await visit.db
-    .select()
-    .from(loungeTickets)
-    .where(sql`${loungeTickets.number} = any(${sql.param(numbers)}::int[])`);
-  const owners = new Map(rows.map(row => [row.number, row.ownerId]));
-  const ids = numbers.flatMap(number => owners.get(number) ?? []);
-  return candidatesAmong(visit, ids, newToday(visit));
+const lastTicket = prepared(db =>
+  db.select({ number: max(loungeTickets.number) }).from(loungeTickets)
+);
+
+export async function ticketsIssued({ db }: Visit): Promise<number> {
+  return only(await lastTicket(db).execute()).number ?? 0;
 }
+
+const findHolders = finder({
+  source: sql`select (select owner_id from ${loungeTickets} where number = drawn) as author_id
+    from unnest(${sql.placeholder('numbers')}::int[]) as drawn offset 0`,
+  also: NEW_TODAY,
+});
 
 /** Tickets at random; a free owner's is kept two times in three. */
 async function probe(
   visit: Visit,
   tickets: number,
-  probes: number
+  probes: number,
+  wanted: number
 ): Promise<Candidate[]> {
   const numbers = Array.from(
     { length: probes },
     () => 1 + Math.floor(visit.random() * tickets)
   );
-  return (await holders(visit, numbers)).filter(
+  // So many leave `wanted` 99 times in 100, even if none has Plus.
+  const limit = 2 * wanted + 4;
+  return (await findHolders(visit, { numbers, limit })).filter(
     candidate => visit.random() * PLUS.exposure < weight(visit, candidate)
   );
 }
@@ -71,29 +75,24 @@ async function scan(visit: Visit, tickets: number): Promise<Candidate[]> {
     { length: Math.min(tickets, LONGEST_SCAN) },
     (_, step) => 1 + ((start + step) % tickets)
   );
-  return weightedShuffle(visit, await holders(visit, numbers));
+  return weightedShuffle(visit, await findHolders(visit, { numbers }));
 }
 
-/** Draws up to `count` new authors, at a cost that the number of members does not set. */
+/** Draws up to `count` new authors, at a cost that the number of `tickets` does not set. */
 export async function drawLots(
   visit: Visit,
   lineup: Lineup,
+  tickets: number,
   count: number
 ): Promise<Candidate[]> {
-  if (count <= 0) return [];
-  const [last] = await visit.db
-    .select({ number: max(loungeTickets.number) })
-    .from(loungeTickets);
-  const tickets = last?.number ?? 0;
-  const rounds = [
-    () => probe(visit, tickets, Math.max(FEWEST_PROBES, 3 * count)),
-    () => probe(visit, tickets, WIDE_PROBES),
-    () => scan(visit, tickets),
-  ];
   const drawn: Candidate[] = [];
-  for (const round of tickets > SMALL_POOL ? rounds : rounds.slice(-1)) {
-    drawn.push(...lineup.admit(await round(), count - drawn.length));
-    if (drawn.length === count) break;
+  for (const probes of [...(tickets > SMALL_POOL ? PROBES : []), null]) {
+    const wanted = count - drawn.length;
+    if (wanted === 0) break;
+    const found = probes
+      ? await probe(visit, tickets, probes, wanted)
+      : await scan(visit, tickets);
+    drawn.push(...lineup.admit(found, wanted));
   }
   return drawn;
 }

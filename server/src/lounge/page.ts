@@ -1,43 +1,48 @@
-import {
-  tierOf,
-  type LoungePage,
-  type LoungeQuery,
-  type Moment,
-} from '@lvm/core';
-import { inArray } from 'drizzle-orm';
-import { clipAddresses } from '../platform/mediaAddress';
+import { tierOf, type LoungePage, type LoungeQuery } from '@lvm/core';
+import { dayEnd } from '@lvm/core/days';
 import type { Tx } from '../platform/platform';
-import { found, Refusal } from '../platform/refusal';
-import { readPeople } from '../profiles/people';
+import { Refusal } from '../platform/refusal';
 import { limitsOf } from '../profiles/usage';
-import { clips, type Member } from '../schema';
+import type { Member } from '../schema';
 import { admirersTurns, waitingAdmirers } from './admirers';
 import { beforeSamples } from './beforeSamples';
-import { candidatesAmong, type Candidate, type Visit } from './candidates';
+import type { Candidate, Visit } from './candidates';
 import {
   handOut,
   markUnplayable,
   stillOnOffer,
   todaysLedger,
+  type Ledger,
 } from './handouts';
 import { Lineup } from './lineup';
-import { drawLots } from './lottery';
-import { shareLinkOwner } from './shareLink';
+import { drawLots, ticketsIssued } from './lottery';
+import { toMoments } from './moments';
+import { linkOwner } from './shareLink';
 
 /** How many clips a day, beyond the allowance, stand in for unusable ones. */
 const REPLACEMENTS = 10;
+
+/** What a page starts from. */
+interface Stock {
+  ledger: Ledger;
+  held: Candidate[];
+  shared: Candidate[];
+  tickets: number;
+}
 
 /** Authors not handed out yet today, one for each of `turns`: true asks for an admirer. */
 async function newAuthors(
   visit: Visit,
   lineup: Lineup,
+  tickets: number,
   turns: boolean[]
 ): Promise<Candidate[]> {
   const places = turns.filter(Boolean).length;
   const admirers = places
     ? lineup.admit(await waitingAdmirers(visit), places)
     : [];
-  const others = await drawLots(visit, lineup, turns.length - admirers.length);
+  const wanted = turns.length - admirers.length;
+  const others = await drawLots(visit, lineup, tickets, wanted);
   return turns.flatMap(
     turn =>
       (turn ? admirers.shift() : undefined) ??
@@ -47,83 +52,47 @@ async function newAuthors(
   );
 }
 
-interface Chosen {
-  page: Candidate[];
-  shared: boolean;
-}
-
 /**
  * The shared clip, then those handed out before and not viewed, then new ones.
  * `perDay` caps the clips handed out, so withholding views gains a client nothing.
  */
 async function choose(
   visit: Visit,
+  { ledger, held, shared, tickets }: Stock,
   size: number,
-  perDay: number,
-  share: string | undefined
-): Promise<Chosen> {
-  const ledger = await todaysLedger(visit);
+  perDay: number
+): Promise<{ page: Candidate[]; sharedFirst: boolean }> {
   const paidFor = (one: Candidate): boolean =>
     ledger.unviewedIds.includes(one.clipId);
-  const onOffer = new Lineup().admit(await stillOnOffer(visit));
+  const onOffer = new Lineup().admit(held);
   const unusable =
     ledger.unviewedIds.length - ledger.liked - onOffer.filter(paidFor).length;
   const allowed = perDay + Math.min(unusable, REPLACEMENTS);
 
   const lineup = new Lineup();
   const page: Candidate[] = [];
-  let { handed } = ledger;
+  let { handed, admirers } = ledger;
   const offer = (candidates: Candidate[], cap: number): void => {
     for (const one of candidates) {
-      const cost = paidFor(one) ? 0 : 1;
-      if (page.length === size || (cost && handed >= cap)) continue;
-      const admitted = lineup.admit([one]);
-      page.push(...admitted);
-      handed += cost * admitted.length;
+      const free = paidFor(one);
+      if (page.length === size || (!free && handed >= cap)) continue;
+      if (lineup.admit([one]).length === 0) continue;
+      page.push(one);
+      if (free) continue;
+      handed += 1;
+      if (one.admirer) admirers += 1;
     }
   };
 
-  const owner = share ? await shareLinkOwner(visit, share) : [];
   // A shared clip may push out one that was fetched ahead.
-  offer(await candidatesAmong(visit, owner), perDay + REPLACEMENTS);
-  const shared = page.length > 0;
+  offer(shared, perDay + REPLACEMENTS);
+  const sharedFirst = page.length > 0;
   offer(await beforeSamples(visit, onOffer), allowed);
   offer(onOffer, allowed);
   const room = Math.max(0, Math.min(size - page.length, allowed - handed));
-  const turns = admirersTurns(visit, { ...ledger, handed }, room);
-  page.push(...(await newAuthors(visit, lineup, turns)));
-  return { page, shared };
-}
-
-async function toMoments(visit: Visit, page: Candidate[]): Promise<Moment[]> {
-  if (page.length === 0) return [];
-  const person = await readPeople(
-    visit,
-    visit.viewerId,
-    page.flatMap(one => [one.authorId, one.partnerId ?? one.authorId])
-  );
-  const rows = await visit.db
-    .select({ id: clips.id, durationSec: clips.durationSec })
-    .from(clips)
-    .where(
-      inArray(
-        clips.id,
-        page.map(one => one.clipId)
-      )
-    );
-  const durations = new Map(rows.map(row => [row.id, row.durationSec]));
-  return page
-    .filter(one => durations.has(one.clipId))
-    .map(({ clipId, authorId, teamId, partnerId }) => ({
-      clipId,
-      ...clipAddresses(visit, visit.viewerId, clipId),
-      durationSec: found(durations.get(clipId)),
-      author: person(authorId),
-      team:
-        teamId && partnerId
-          ? { id: teamId, partner: person(partnerId) }
-          : undefined,
-    }));
+  const turns = admirersTurns(visit, { handed, admirers }, room);
+  page.push(...(await newAuthors(visit, lineup, tickets, turns)));
+  return { page, sharedFirst };
 }
 
 /** Hands the locked viewer their next moments. */
@@ -133,23 +102,33 @@ export async function servePage(
   query: LoungeQuery,
   random: () => number = Math.random
 ): Promise<LoungePage> {
-  const limits = await limitsOf(tx, viewer);
-  const day = new Date(limits.resetsAt);
+  const day = dayEnd(viewer, tx.now);
+  const visit: Visit = { ...tx, viewerId: viewer.id, day, random };
+  await markUnplayable(visit, query.unplayable);
+  // Statements that are sent together share one round trip.
+  const [limits, ledger, held, shared, tickets] = await Promise.all([
+    limitsOf(tx, viewer),
+    todaysLedger(visit),
+    stillOnOffer(visit),
+    linkOwner(visit, query.share),
+    ticketsIssued(visit),
+  ]);
   if (limits.viewsLeft === 0) {
     throw new Refusal('LOUNGE_LIMIT', "You have seen today's clips.", day);
   }
-  const visit: Visit = { ...tx, viewerId: viewer.id, day, random };
-  await markUnplayable(visit, query.unplayable);
-  const { page, shared } = await choose(
+  const { page, sharedFirst } = await choose(
     visit,
+    { ledger, held, shared, tickets },
     Math.min(query.limit, limits.viewsLeft ?? Infinity),
-    tierOf(viewer.plusUntil, tx.now).viewsPerDay ?? Infinity,
-    query.share
+    tierOf(viewer.plusUntil, tx.now).viewsPerDay ?? Infinity
   );
-  await handOut(visit, page);
+  const [moments] = await Promise.all([
+    toMoments(visit, page),
+    handOut(visit, page),
+  ]);
   return {
-    moments: await toMoments(visit, page),
+    moments,
     limits,
-    shared: query.share === undefined ? undefined : shared,
+    shared: query.share === undefined ? undefined : sharedFirst,
   };
 }

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { ShareLink } from '@lvm/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Scope, Tx } from '../platform/platform';
 import { shareLinks } from '../schema';
+import { finder, type Candidate, type Visit } from './candidates';
 
 const CODE_BYTES = 10;
 
@@ -32,14 +33,15 @@ export async function revokeShareLink(tx: Tx, ownerId: string): Promise<void> {
   await tx.db.delete(shareLinks).where(eq(shareLinks.ownerId, ownerId));
 }
 
-/** The id of the member whose link this is: one, or none. */
-export async function shareLinkOwner(
-  scope: Scope,
-  code: string
-): Promise<string[]> {
-  const links = await scope.db
-    .select()
-    .from(shareLinks)
-    .where(eq(shareLinks.code, code));
-  return links.map(link => link.ownerId);
+const findOwner = finder({
+  source: sql`select owner_id as author_id from ${shareLinks}
+    where code = ${sql.placeholder('code')}`,
+});
+
+/** The member whose link this is, if the viewer may be shown them: one, or none. */
+export async function linkOwner(
+  visit: Visit,
+  code: string | undefined
+): Promise<Candidate[]> {
+  return code === undefined ? [] : findOwner(visit, { code });
 }

@@ -1,10 +1,56 @@
 import type { Limits, View } from '@lvm/core';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Tx } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { Refusal } from '../platform/refusal';
 import { countViews, limitsOf } from '../profiles/usage';
 import { countedViews, handouts, type Member } from '../schema';
 import { markLikesShown } from './admirers';
+import { NOW, VIEWER } from './candidates';
+
+const IDS = sql`${sql.placeholder('ids')}::uuid[]`;
+const CLIP_IDS = sql`${sql.placeholder('clipIds')}::uuid[]`;
+
+const countedBefore = prepared(db =>
+  db
+    .select({ id: countedViews.id, clipId: countedViews.clipId })
+    .from(countedViews)
+    .where(
+      and(
+        eq(countedViews.viewerId, VIEWER),
+        sql`${countedViews.id} = any(${IDS})`
+      )
+    )
+);
+
+const markViewed = prepared(db =>
+  db
+    .update(handouts)
+    .set({ viewedAt: sql`coalesce(${handouts.viewedAt}, ${NOW})` })
+    .where(
+      and(
+        eq(handouts.viewerId, VIEWER),
+        sql`${handouts.clipId} = any(${CLIP_IDS})`
+      )
+    )
+    .returning()
+);
+
+const markCounted = prepared(db =>
+  db
+    .insert(countedViews)
+    .select(sql`select ${VIEWER}, unnest(${IDS}), unnest(${CLIP_IDS}), ${NOW}`)
+);
+
+/** The values of the statements above. */
+function valuesOf(
+  { now }: Tx,
+  viewerId: string,
+  views: View[]
+): Record<string, unknown> {
+  const ids = views.map(view => view.id);
+  return { viewerId, now, ids, clipIds: views.map(view => view.clipId) };
+}
 
 /** Those of `views` that were not counted before, each once. */
 async function uncounted(
@@ -12,13 +58,9 @@ async function uncounted(
   viewerId: string,
   views: View[]
 ): Promise<View[]> {
-  const ids = views.map(view => view.id);
-  const earlier = await tx.db
-    .select()
-    .from(countedViews)
-    .where(
-      and(eq(countedViews.viewerId, viewerId), inArray(countedViews.id, ids))
-    );
+  const earlier = await countedBefore(tx.db).execute(
+    valuesOf(tx, viewerId, views)
+  );
   const clipOf = new Map(earlier.map(view => [view.id, view.clipId]));
   return views.filter(({ id, clipId }) => {
     const known = clipOf.get(id);
@@ -32,29 +74,19 @@ async function uncounted(
 
 async function charge(tx: Tx, viewerId: string, views: View[]): Promise<void> {
   if (views.length === 0) return;
-  const clipIds = views.map(view => view.clipId);
-  const seen = await tx.db
-    .update(handouts)
-    .set({
-      viewedAt: sql`coalesce(${handouts.viewedAt}, ${tx.now.toISOString()})`,
-    })
-    .where(
-      and(eq(handouts.viewerId, viewerId), inArray(handouts.clipId, clipIds))
-    )
-    .returning();
-  if (seen.length === 0) return;
-
+  const seen = await markViewed(tx.db).execute(valuesOf(tx, viewerId, views));
   const dayOf = new Map(seen.map(row => [row.clipId, row.day.getTime()]));
   const counted = views.filter(view => dayOf.has(view.clipId));
-  await tx.db
-    .insert(countedViews)
-    .values(counted.map(view => ({ ...view, viewerId, countedAt: tx.now })));
-  for (const day of new Set(dayOf.values())) {
-    const count = counted.filter(view => dayOf.get(view.clipId) === day).length;
-    await countViews(tx, viewerId, new Date(day), count);
-  }
+  const countOn = (day: number): number =>
+    counted.filter(view => dayOf.get(view.clipId) === day).length;
   const shownIds = seen.flatMap(row => [row.authorId, row.partnerId ?? []]);
-  await markLikesShown(tx, viewerId, shownIds.flat());
+  await Promise.all([
+    markCounted(tx.db).execute(valuesOf(tx, viewerId, counted)),
+    markLikesShown(tx, viewerId, shownIds.flat()),
+    ...[...new Set(dayOf.values())].map(day =>
+      countViews(tx, viewerId, new Date(day), countOn(day))
+    ),
+  ]);
 }
 
 /**
