@@ -11,6 +11,7 @@ export const teams = {
     formed: 'You and %{name} are a Team',
     ended: 'Your Team with %{name} has ended',
     liked: '%{name} Liked %{names} for you both',
+    knocked: '%{name} sent %{to} a Knock Knock from you both',
   },
   intro: {
     title: 'Meet people together',
