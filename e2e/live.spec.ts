@@ -121,9 +121,7 @@ test('an invited Spark is rung and joins; leaving twice ends every track', async
       await shot(cyPage, 'room-ring');
     }
     await button(anaPage, 'Done').click();
-    await expect(tile(benPage, 'Sample Cy')).toContainText(
-      'Waiting for Sample Cy'
-    );
+    await expect(tile(benPage, 'Sample Cy')).toContainText('Not here yet');
     await button(cyPage, 'Join').click();
     await expectMoving(benPage, 'Sample Cy');
     await expectMoving(cyPage, ANA);
@@ -253,7 +251,7 @@ test('eight tiles fit a small phone, with partners side by side', async ({
   const page = await openAs(me, `/rooms/${roomId}`, SMALL);
   await button(page, 'Go live').click();
   await expect(tile(page, 'Sample Hal')).toHaveAccessibleName(
-    'Sample Hal, Team, Seat held'
+    'Sample Hal, Team, Not here yet'
   );
   await expect(tiles(page)).toHaveCount(8);
   const [left, right] = await Promise.all(

@@ -23,7 +23,7 @@ export interface Rings {
   decline(ring: Ring): void;
 }
 
-function openRoomId(): string | undefined {
+export function openRoomId(): string | undefined {
   const routes = navigationRef.current?.getRootState()?.routes ?? [];
   const params = routes.find(({ name }) => name === 'Room')?.params;
   return params && 'roomId' in params ? String(params.roomId) : undefined;

@@ -13,6 +13,17 @@ export interface RoomReport {
   onVideo(userId: string, video: VideoHandle | null): void;
 }
 
+/** Those who have come in, and the other one of the pair also before that. */
+function reportable({ members, awaited, pairedWithId }: Room): Person[] {
+  const seated = members.filter(
+    ({ person, state }) => state !== 'held' || person.id === pairedWithId
+  );
+  return [
+    ...seated.map(({ person }) => person),
+    ...awaited.filter(({ id }) => id === pairedWithId),
+  ];
+}
+
 /** Offers everyone met here, since leaving at once must not put someone out of reach. */
 export function useRoomReport(room: Room | undefined): RoomReport {
   const navigation = useNavigation<AppNavigation>();
@@ -21,9 +32,7 @@ export function useRoomReport(room: Room | undefined): RoomReport {
   const videos = useRef(new Map<string, VideoHandle | null>());
   const [met, setMet] = useState<Person[]>([]);
 
-  const here = (room?.members ?? [])
-    .filter(({ person, state }) => state !== 'held' && person.id !== me.id)
-    .map(({ person }) => person);
+  const here = room ? reportable(room).filter(({ id }) => id !== me.id) : [];
   const gone = met.filter(({ id }) => !here.some(other => other.id === id));
   const people = [...here, ...gone].filter(({ id }) => !hiddenIds.includes(id));
   const ids = (all: Person[]): string => all.map(({ id }) => id).join();

@@ -5,7 +5,7 @@ export interface TileModel {
   person: Person;
   self: boolean;
   /** Why there is no picture of them, if it is not just their camera. */
-  status?: 'awaited' | 'held' | 'reconnecting' | 'paused';
+  status?: 'awaited' | 'reconnecting' | 'paused';
   inTeam: boolean;
   muted: boolean;
   camera: boolean;
@@ -21,7 +21,7 @@ function toTile(seat: Seat, visit: VisitState, self: boolean): TileModel {
   const feed = media.feeds[person.id];
   let status: TileModel['status'] = feed?.paused ? 'paused' : undefined;
   if (droppedIds.includes(person.id)) status = 'reconnecting';
-  if (state !== 'present') status = state;
+  if (state !== 'present') status = state === 'held' ? 'awaited' : state;
   const stream = self ? media.selfStream : feed?.stream;
   return {
     person,
@@ -73,13 +73,15 @@ export function tilesOf(
   ];
 }
 
-/** A tile's share of the grid, in percent. An odd one out takes a whole row. */
+/** A tile's share of the grid. Of an odd number, the first who is in no Team takes a whole row. */
 export function tileSize(
   index: number,
-  count: number
+  tiles: TileModel[]
 ): { width: `${number}%`; height: `${number}%` } {
+  const count = tiles.length;
+  const firstSolo = tiles.findIndex(tile => !tile.inTeam);
   const columns = count > 2 ? 2 : 1;
-  const wide = columns === 1 || (index === count - 1 && count % 2 === 1);
+  const wide = columns === 1 || (index === firstSolo && count % 2 === 1);
   return {
     width: wide ? '100%' : '50%',
     height: `${100 / Math.ceil(count / columns)}%`,

@@ -31,6 +31,8 @@ export const Room = z.object({
   members: z.array(Seat),
   /** Those rung for Spark Time who have no seat now. */
   awaited: z.array(Person),
+  /** In Spark Time, for one of its pair: the other, who can be reported before they come in. */
+  pairedWithId: Id.optional(),
   /** When Spark Time ends. */
   closesAt: Time.optional(),
   /** Rises with every change, so that a late update can be told and dropped. */

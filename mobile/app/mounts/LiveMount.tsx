@@ -1,6 +1,6 @@
 import { ROOM } from '@lvm/core';
 import { useEffect, type ReactElement } from 'react';
-import { enterRoom, useRings } from '../../hooks/useRings';
+import { enterRoom, openRoomId, useRings } from '../../hooks/useRings';
 import { STAY_NOTED_EVERY_MS } from '../../hooks/useVisit';
 import { isAnyTabInRoom } from '../../services/live/tabs';
 import { useAppStore } from '../../store/hooks';
@@ -16,7 +16,10 @@ export function LiveMount(): ReactElement | null {
     const stay = selectStay(store.getState());
     const keptMs = ROOM.reconnectMs + STAY_NOTED_EVERY_MS;
     if (!stay || Date.now() - stay.seenAt >= keptMs) return;
-    void isAnyTabInRoom().then(busy => busy || enterRoom(stay.roomId, false));
+    void isAnyTabInRoom().then(busy => {
+      // A link or a notification may have led to another room already.
+      if (!busy && !openRoomId()) enterRoom(stay.roomId, false);
+    });
   }, [store]);
 
   if (!ring) return null;

@@ -15,6 +15,9 @@ export const live = {
   goLive: 'Go live',
   watching: 'Nobody can see or hear you yet.',
   reconnecting: 'Reconnecting. Your seat is kept for 30 seconds.',
+  alone: 'No one else is here. You can invite a Spark.',
+  sample:
+    'Sample members never come in. To try a call, sign up a second member.',
   connecting: 'Connecting video and sound…',
   noLiveVideo:
     'Expo Go cannot carry live video or sound. Use a development build, or a browser.',
@@ -26,14 +29,12 @@ export const live = {
     camera: "We can't use your camera.",
     microphone: "We can't use your microphone.",
     both: "We can't use your camera or microphone.",
-    phone: 'You can still watch. Allow access in Settings.',
-    browser:
-      'You can still watch. Allow access beside the address bar, then try again.',
+    phone: 'Allow access in Settings.',
+    browser: 'Allow access beside the address bar.',
     settings: 'Settings',
   },
   tile: {
-    awaited: 'Waiting for %{name}',
-    held: 'Seat held',
+    awaited: 'Not here yet',
     reconnecting: 'Reconnecting',
     paused: 'Video paused: weak connection',
     muted: 'muted',

@@ -6,6 +6,7 @@ import { toPerson } from '../profiles/people';
 import {
   roomGuests,
   rooms,
+  sparks,
   users,
   type RoomRow,
   type SeatRow,
@@ -19,6 +20,23 @@ function sideBySide(seats: SeatRow[]): SeatRow[] {
       other => other === seat || (other.teamId && other.teamId === seat.teamId)
     );
   return seats.toSorted((a, b) => place(a) - place(b));
+}
+
+/** A look-up of the other one of a room's pair. */
+async function readPairs(
+  scope: Scope,
+  list: RoomRow[]
+): Promise<(room: RoomRow, viewerId: string) => string | undefined> {
+  const ids = list.flatMap(room => room.sparkId ?? []);
+  const pairs =
+    ids.length > 0
+      ? await scope.db.select().from(sparks).where(inArray(sparks.id, ids))
+      : [];
+  return (room, viewerId) => {
+    const pair = pairs.find(({ id }) => id === room.sparkId);
+    if (pair?.userAId === viewerId) return pair.userBId;
+    return pair?.userBId === viewerId ? pair.userAId : undefined;
+  };
 }
 
 /**
@@ -46,6 +64,7 @@ export async function readRooms(
     .where(inArray(users.id, ids));
   const members = new Map(rows.map(row => [row.id, row]));
   const hiddenFrom = await readHidden(scope, viewerIds, ids);
+  const pairedWith = await readPairs(scope, list);
 
   return (room, viewerId) => {
     const hidden = hiddenFrom(viewerId);
@@ -75,6 +94,7 @@ export async function readRooms(
         room.kind === 'sparkTime'
           ? unseated.map(guest => person(guest.userId))
           : [],
+      pairedWithId: pairedWith(room, viewerId),
       closesAt: room.closesAt?.toISOString(),
       revision: room.revision,
     };

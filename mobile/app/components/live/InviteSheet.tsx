@@ -23,13 +23,11 @@ function InviteRow({ roomId, person, partner }: InviteRowProps): ReactElement {
   return (
     <PersonRow
       person={person}
-      oneLine={!error}
       detail={error ? errorText(error) : role}
       right={
         <Button
           compact
           variant={isSuccess ? 'plain' : 'filled'}
-          icon={isSuccess ? 'check' : undefined}
           label={t(isSuccess ? 'live.inviting.done' : 'live.invite')}
           accessibilityLabel={isSuccess ? undefined : action}
           busy={isLoading}

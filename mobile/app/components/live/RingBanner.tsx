@@ -34,10 +34,14 @@ export function RingBanner({
       <View style={styles.row}>
         <Avatar person={ring.from} size={48} ring='green' />
         <View style={styles.fill}>
-          <AppText variant='strong' style={styles.words}>
+          <AppText
+            variant='strong'
+            maxFontSizeMultiplier={1.5}
+            style={styles.words}
+          >
             {text}
           </AppText>
-          <AppText variant='detail' color='quiet'>
+          <AppText variant='detail' color='quiet' maxFontSizeMultiplier={1.5}>
             {t('live.ring.hint')}
           </AppText>
         </View>

@@ -17,11 +17,11 @@ export function RoomHeader({ room, onReport }: RoomHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.words}>
-        <AppText variant='heading' role='heading'>
+        <AppText variant='heading' role='heading' maxFontSizeMultiplier={1.3}>
           {t(`live.kind.${kind}`)}
         </AppText>
         <Pill label={t('live.tag')} fill='greenFill' color='onFill' />
-        <AppText variant='detail' color='quiet'>
+        <AppText variant='detail' color='quiet' maxFontSizeMultiplier={1.3}>
           {t('live.seats', { taken: capacity - seatsLeft, capacity })}
         </AppText>
       </View>

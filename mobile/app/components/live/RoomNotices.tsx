@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@lvm/core';
+import { MINUTE_MS, type Room } from '@lvm/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { Linking, Platform, ScrollView, StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { useServerNow } from '../../../hooks/useServerNow';
 import type { RoomVisit } from '../../../hooks/useVisit';
@@ -58,43 +58,71 @@ function RefusalNotice({ visit, state }: RoomVisit): ReactElement | null {
   );
 }
 
+function Hint({ text }: { text: string }): ReactElement {
+  return (
+    <AppText
+      variant='detail'
+      color='quiet'
+      center
+      maxFontSizeMultiplier={1.3}
+      style={styles.notice}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+function companyText({
+  members,
+  awaited,
+  capacity,
+  seatsLeft,
+}: Room): string | undefined {
+  const people = [...members.map(seat => seat.person), ...awaited];
+  if (people.some(person => person.sample)) return t('live.sample');
+  const alone = capacity - seatsLeft === 1 && awaited.length === 0;
+  return alone ? t('live.alone') : undefined;
+}
+
 /** What the member needs to know or do, between the tiles and the controls. */
 export function RoomNotices({ visit, state }: RoomVisit): ReactElement {
   const { room, seated, media, consented } = state;
+  const company = room && companyText(room);
   return (
-    <View style={styles.notices}>
-      {!HAS_LIVE_VIDEO && (
-        <Banner text={t('live.noLiveVideo')} style={styles.notice} />
-      )}
-      {!seated && (
-        <Banner
-          icon='refresh'
-          text={t('live.reconnecting')}
-          style={styles.notice}
+    <>
+      <ScrollView tabIndex={0} style={styles.notices}>
+        {!seated && (
+          <Banner
+            icon='refresh'
+            text={t('live.reconnecting')}
+            style={styles.notice}
+          />
+        )}
+        {seated && !media.connected && <SlowConnection />}
+        {room?.closesAt && <TimeWarning closesAt={room.closesAt} />}
+        <RefusalNotice visit={visit} state={state} />
+        {!HAS_LIVE_VIDEO && (
+          <Banner text={t('live.noLiveVideo')} style={styles.notice} />
+        )}
+        {company && <Hint text={company} />}
+        {!consented && <Hint text={t('live.watching')} />}
+      </ScrollView>
+      {!consented && (
+        <Button
+          tone='green'
+          icon='video-camera'
+          label={t('live.goLive')}
+          onPress={() => visit.goLive()}
+          style={styles.goLive}
         />
       )}
-      {seated && !media.connected && <SlowConnection />}
-      {room?.closesAt && <TimeWarning closesAt={room.closesAt} />}
-      <RefusalNotice visit={visit} state={state} />
-      {!consented && (
-        <View style={styles.goLive}>
-          <AppText variant='detail' color='quiet' center>
-            {t('live.watching')}
-          </AppText>
-          <Button
-            tone='green'
-            icon='video-camera'
-            label={t('live.goLive')}
-            onPress={() => visit.goLive()}
-          />
-        </View>
-      )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { paddingHorizontal: SPACE.sm },
+  // With large text they scroll, and leave the faces most of the screen.
+  notices: { flexGrow: 0, maxHeight: '28%', paddingHorizontal: SPACE.sm },
   notice: { marginVertical: SPACE.xs, borderRadius: RADIUS.card },
-  goLive: { gap: SPACE.sm, paddingVertical: SPACE.xs },
+  goLive: { marginHorizontal: SPACE.sm, marginVertical: SPACE.xs },
 });

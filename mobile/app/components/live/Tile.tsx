@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
@@ -7,21 +7,27 @@ import type { TileModel } from '../../../utils/tiles';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
-import { Pill } from '../Pill';
 import { VideoView } from './VideoView';
 import type { VideoHandle } from './videoViewProps';
 
+/** Larger words would cover the face. A screen reader is given them all. */
+const TEXT_SCALE = 1.3;
+/** From this height on, a tile has room for a large picture. */
+const ROOMY = 190;
+/** Below this height, a note takes the picture's place. */
+const CRAMPED = 120;
+
 interface TileProps {
   tile: TileModel;
-  small: boolean;
   videoRef?: Ref<VideoHandle>;
 }
 
-export function Tile({ tile, small, videoRef }: TileProps): ReactElement {
+export function Tile({ tile, videoRef }: TileProps): ReactElement {
   const colors = useColors();
+  const [height, setHeight] = useState(ROOMY);
   const { person, status, stream } = tile;
   const name = tile.self ? t('live.you') : person.displayName;
-  const note = status && t(`live.tile.${status}`, { name });
+  const note = status && t(`live.tile.${status}`);
   const label = [
     name,
     tile.inTeam && t('live.tile.team'),
@@ -35,19 +41,23 @@ export function Tile({ tile, small, videoRef }: TileProps): ReactElement {
       role='group'
       aria-label={label.filter(Boolean).join(', ')}
       testID='tile'
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.tile, { backgroundColor: colors.surface }]}
     >
-      <Avatar
-        person={person}
-        size={small ? 44 : 88}
-        style={status && styles.away}
-      />
+      {(!note || height >= CRAMPED) && (
+        <Avatar
+          person={person}
+          size={height >= ROOMY ? 88 : 44}
+          style={status && styles.away}
+        />
+      )}
       {note && (
         <AppText
-          variant={small ? 'tag' : 'strong'}
+          variant={height >= ROOMY ? 'strong' : 'tag'}
           color='quiet'
           center
           numberOfLines={2}
+          maxFontSizeMultiplier={TEXT_SCALE}
         >
           {note}
         </AppText>
@@ -56,21 +66,30 @@ export function Tile({ tile, small, videoRef }: TileProps): ReactElement {
         <VideoView ref={videoRef} stream={stream} mirror={tile.mirror} />
       )}
       <View style={styles.foot}>
-        {status !== 'awaited' && (
-          <Pill label={name} fill='glass' color='onVideo' style={styles.name} />
-        )}
+        <AppText
+          variant='tag'
+          color='onVideo'
+          numberOfLines={1}
+          maxFontSizeMultiplier={TEXT_SCALE}
+          style={[styles.name, { backgroundColor: colors.glass }]}
+        >
+          {name}
+        </AppText>
       </View>
       {tile.inTeam && (
-        <Pill
-          icon='users'
-          label={t('live.tile.team')}
-          fill='accentFill'
-          color='onFill'
-          style={styles.team}
-        />
+        <View
+          style={[
+            styles.badge,
+            { start: 6, backgroundColor: colors.accentFill },
+          ]}
+        >
+          <Icon name='users' size={12} color='onFill' />
+        </View>
       )}
       {tile.muted && (
-        <View style={[styles.muted, { backgroundColor: colors.redFill }]}>
+        <View
+          style={[styles.badge, { end: 6, backgroundColor: colors.redFill }]}
+        >
           <Icon name='microphone-slash' size={13} color='onFill' />
         </View>
       )}
@@ -90,7 +109,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    padding: SPACE.sm,
+    paddingHorizontal: SPACE.sm,
     paddingBottom: SPACE.xl,
     borderRadius: RADIUS.card,
     overflow: 'hidden',
@@ -103,12 +122,16 @@ const styles = StyleSheet.create({
     bottom: 6,
     flexDirection: 'row',
   },
-  name: { flexShrink: 1 },
-  team: { position: 'absolute', top: 6, start: 6 },
-  muted: {
+  name: {
+    flexShrink: 1,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 3,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  badge: {
     position: 'absolute',
     top: 6,
-    end: 6,
     width: 26,
     height: 26,
     alignItems: 'center',

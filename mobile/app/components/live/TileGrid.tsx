@@ -17,11 +17,10 @@ export function TileGrid({ tiles, onVideo }: TileGridProps): ReactElement {
       {tiles.map((tile, index) => (
         <View
           key={tile.person.id}
-          style={[styles.cell, tileSize(index, tiles.length)]}
+          style={[styles.cell, tileSize(index, tiles)]}
         >
           <Tile
             tile={tile}
-            small={tiles.length > 4}
             videoRef={video => onVideo(tile.person.id, video)}
           />
         </View>

@@ -1,5 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { useAppDispatch } from '../../../store/hooks';
 import { consentGiven } from '../../../store/knocks';
+import { seenInRoom } from '../../../store/live';
 import { aPerson, renderScreen, settle } from '../../../testing';
 import { sentAs } from '../../../testing/rooms';
 import { LiveMount } from '../LiveMount';
@@ -61,6 +64,26 @@ it('moves a member out of another room only by their tap', async () => {
   await settle();
   expect(params()).toEqual({ roomId: 'r1', live: true });
 });
+
+it.each([
+  ['Lounge', undefined, 'r3'],
+  ['Room', { roomId: 'r0', live: false }, 'r0'],
+])(
+  'reopened on %s, returns to its room unless in another',
+  async (name, params, roomId) => {
+    function Reopened() {
+      const dispatch = useAppDispatch();
+      useState(() =>
+        dispatch(seenInRoom({ roomId: 'r3', seenAt: Date.now() }))
+      );
+      return <LiveMount />;
+    }
+    const app = await renderScreen(Reopened, { name, params });
+    await settle();
+    const opened = app.navigated.at(-1) ?? app.navigation.getCurrentRoute();
+    expect(opened.params).toEqual({ roomId, live: false });
+  }
+);
 
 it('finds a ring that came while offline, and turns it down', async () => {
   const app = await mount();

@@ -26,7 +26,7 @@ it('works without WebRTC, and says what is missing', async () => {
 it('puts partners first, shows who is awaited, and ignores a late update', async () => {
   const room = aRoom([aSeat(me)], { awaited: [ben] });
   const app = await renderRoom(me, room, true);
-  expect(labels()).toEqual(['Ben, Waiting for Ben', 'You']);
+  expect(labels()).toEqual(['Ben, Not here yet', 'You']);
 
   const team = [
     aSeat(cy, { teamId: 't' }),
@@ -35,7 +35,12 @@ it('puts partners first, shows who is awaited, and ignores a late update', async
   const members = [aSeat(me), aSeat(ben), ...team];
   await app.emit('room:update', { ...room, members, awaited: [], revision: 3 });
   await app.emit('room:update', { ...room, revision: 2 });
-  expect(labels()).toEqual(['Cy, Team', 'Di, Team, Seat held', 'Ben', 'You']);
+  expect(labels()).toEqual([
+    'Cy, Team',
+    'Di, Team, Not here yet',
+    'Ben',
+    'You',
+  ]);
 
   await app.emit('person:hidden', { id: ben.id });
   expect(labels()).not.toContain('Ben');
@@ -50,6 +55,26 @@ it('still offers Report on someone who has just left, after the room has closed 
   fireEvent.press(screen.getByRole('button', { name: 'Report' }));
   await settle();
   expect(app.navigated.at(-1).params.people).toEqual([ben]);
+});
+
+it('offers Report on the other of the pair before they come in, and on no other absent', async () => {
+  const held = [ben, cy].map(person => aSeat(person, { state: 'held' }));
+  const room = aRoom([aSeat(me), ...held], {
+    awaited: [di],
+    pairedWithId: ben.id,
+  });
+  const app = await renderRoom(me, room, true);
+  fireEvent.press(screen.getByRole('button', { name: 'Report' }));
+  await settle();
+  expect(app.navigated.at(-1).params.people).toEqual([ben]);
+});
+
+it('says that a sample member will not come, and when nobody is left', async () => {
+  const room = aRoom([aSeat(me)], { awaited: [{ ...ben, sample: true }] });
+  const app = await renderRoom(me, room, true);
+  expect(screen.getByText(/Sample members never come in/)).toBeVisible();
+  await app.emit('room:update', { ...room, awaited: [], revision: 2 });
+  expect(screen.getByText(/No one else is here/)).toBeVisible();
 });
 
 it('says why a seat was refused', async () => {

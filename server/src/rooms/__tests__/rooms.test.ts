@@ -138,12 +138,15 @@ describe('rooms', () => {
     expect(await codeOf(join(b, roomId))).toBe('ROOM_CLOSED');
     expect((await friend.get('/v1/rings')).rings).toMatchObject([{ roomId }]);
     const coming = await friend.connect();
-    const { awaited, revision } = await coming.send('room:join', { roomId });
+    const { awaited, revision, pairedWithId } = await coming.send('room:join', {
+      roomId,
+    });
     expect(awaited).toMatchObject([{ id: absent.id }]);
+    expect(pairedWithId).toBeUndefined();
 
     await server.advance(5 * MINUTE_MS);
     const later = await inside.next('room:update', r => r.revision > revision);
-    expect(later.awaited).toEqual([]);
+    expect(later).toMatchObject({ awaited: [], pairedWithId: b.id });
   });
 
   test('a dropped member keeps the seat and its devices for 30 s', async () => {
