@@ -56,6 +56,7 @@ export const live = {
     partner: 'Your partner',
     action: 'Invite %{name}',
     done: 'Invited',
+    barred: "They can't join this room now.",
     empty: 'No one else to invite',
     emptyHint: 'Sparks who are not in this room show up here.',
     more: 'Show more',

@@ -1,7 +1,7 @@
 import type { Tx } from '../platform/platform';
-import { found, notFound } from '../platform/refusal';
+import { found, notFound, Refusal } from '../platform/refusal';
 import { activeSparkWith } from '../sparks';
-import { isWelcome } from './admission';
+import { isWelcome, partyRefusal } from './admission';
 import { lockRooms, publish } from './lifecycle';
 import { ring } from './rings';
 import { openSeats } from './roster';
@@ -21,6 +21,9 @@ export async function invite(
   await activeSparkWith(tx, byUserId, userId);
   if (seated(userId)) return;
   if (!(await isWelcome(tx, room, userId))) throw notFound();
+  if (room.kind === 'party' && partyRefusal(tx.member(userId), tx.now)) {
+    throw new Refusal('PARTY_CLOSED', 'Party Time is not open for them now.');
+  }
   requireFreeSeats(room, seats, 1);
   await ring(tx, room, { userId, byUserId, reason: 'invite' });
   await publish(tx, roomId);

@@ -4,7 +4,7 @@ import { useMe } from '../../../hooks/useMe';
 import { useSparks } from '../../../hooks/useSparks';
 import { t } from '../../../locales';
 import { useInviteToRoomMutation } from '../../../services/api/live';
-import { errorText } from '../../../utils/errors';
+import { errorCode, errorText } from '../../../utils/errors';
 import { Button } from '../Button';
 import { PersonRow } from '../PersonRow';
 import { QueryView } from '../QueryView';
@@ -16,6 +16,12 @@ interface InviteRowProps {
   partner: boolean;
 }
 
+/** The usual texts speak of the member's own Party Time. */
+function explain(error: unknown): string {
+  const barred = ['PARTY_CLOSED', 'NOT_FOUND'].includes(errorCode(error));
+  return barred ? t('live.inviting.barred') : errorText(error);
+}
+
 function InviteRow({ roomId, person, partner }: InviteRowProps): ReactElement {
   const [invite, { isLoading, isSuccess, error }] = useInviteToRoomMutation();
   const role = partner ? t('live.inviting.partner') : undefined;
@@ -23,7 +29,7 @@ function InviteRow({ roomId, person, partner }: InviteRowProps): ReactElement {
   return (
     <PersonRow
       person={person}
-      detail={error ? errorText(error) : role}
+      detail={error ? explain(error) : role}
       right={
         <Button
           compact

@@ -44,6 +44,11 @@ describe('rooms', () => {
     const late = await server.signUp({ timezone: 'Asia/Kolkata' });
     await server.setClock('2029-06-01T17:30:00Z');
     expect(await codeOf(join(late, room.id))).toBe('PARTY_CLOSED');
+    await makeSpark(server, member, late);
+    const invited = member.post(`/v1/rooms/${room.id}/invites`, {
+      userId: late.id,
+    });
+    expect(await codeOf(invited)).toBe('PARTY_CLOSED');
     expect(await states(server, room.id)).toEqual({ [member.id]: 'present' });
     await inside.send('room:leave', { roomId: room.id });
   });
