@@ -61,6 +61,17 @@ program
     await givePlus(contact, plan);
   });
 
+program
+  .command('delete')
+  .description(
+    "delete a member's account, as Settings does; also a suspended one"
+  )
+  .argument('<contact>', CONTACT)
+  .action(async (contact: string) => {
+    const { deleteMember } = await import('./service/operator');
+    await deleteMember(contact);
+  });
+
 await program.parseAsync().catch((error: Error) => {
   console.error(process.env.LOG_LEVEL === 'debug' ? error : error.message);
   process.exit(1);

@@ -36,7 +36,7 @@ export function clipsFeature(parts: ClipsParts): Feature {
       const { platform } = api;
       const { config, jobs } = platform;
       const tools = {
-        engine: parts.ffmpeg ?? chooseEngine(config),
+        engine: parts.ffmpeg ?? chooseEngine(),
         scorer: parts.scorer ?? models.score,
       };
       toolsOf.set(platform, tools);

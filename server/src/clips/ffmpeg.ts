@@ -2,7 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import which from 'which';
-import type { Config } from '../platform/config';
 import { childPath } from '../platform/paths';
 import { Resident } from './children';
 import type { Ending, Launch } from './launcher.child';
@@ -19,16 +18,15 @@ export const wasmFfmpeg: Engine = tool => [
   tool,
 ];
 
-export function hasSystemFfmpeg(): boolean {
+export function hasSystemFfmpeg(path?: string): boolean {
   return ['ffmpeg', 'ffprobe'].every(tool =>
-    which.sync(tool, { nothrow: true })
+    which.sync(tool, { path, nothrow: true })
   );
 }
 
-export function chooseEngine(config: Config): Engine {
-  if (hasSystemFfmpeg()) return systemFfmpeg;
-  if (config.local) return wasmFfmpeg;
-  throw new Error('Production needs ffmpeg and ffprobe on PATH.');
+/** Production does not start without the system's. */
+export function chooseEngine(): Engine {
+  return hasSystemFfmpeg() ? systemFfmpeg : wasmFfmpeg;
 }
 
 /** The file is at fault, so trying again cannot help. */

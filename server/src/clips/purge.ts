@@ -57,4 +57,5 @@ export async function purgeDueClips(platform: Platform): Promise<void> {
   const owners = due.map(clip => clip.ownerId);
   const ids = due.map(clip => clip.id);
   await transact(platform, owners, tx => purgeOrKeep(tx, ids));
+  if (due.length === BATCH) await purgeDueClips(platform);
 }

@@ -1,9 +1,11 @@
 import { createWriteStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import type { SwaggerTransform } from '@fastify/swagger';
 import { CLIP, DAY_MS, MINUTE_MS, tierOf, type Clip } from '@lvm/core';
 import { clipRoutes } from '@lvm/core/wire';
 import type { FastifyRequest } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Api, Call } from '../platform/feature';
 import type { Rate } from '../platform/limiter';
 import { Refusal } from '../platform/refusal';
@@ -82,6 +84,13 @@ async function takeIn(
   });
 }
 
+/** For /openapi.json alone: a body schema on the route would have the stream checked against it. */
+const describeBody: SwaggerTransform = route => {
+  const { url, schema } = jsonSchemaTransform(route);
+  const body = { type: 'string', format: 'binary' };
+  return { url, schema: { ...schema, body, consumes: ['video/*', BYTES] } };
+};
+
 export function serveUpload(
   { app, route, platform }: Api,
   engine: Engine
@@ -99,6 +108,11 @@ export function serveUpload(
       ? done(null, body)
       : done(new Refusal('INVALID_INPUT', 'Send JSON.'))
   );
+
+  app.addHook('onRoute', options => {
+    if (options.url !== clipRoutes.upload.path) return;
+    options.config = { ...options.config, swaggerTransform: describeBody };
+  });
 
   route(clipRoutes.upload, async call => {
     const { body, headers } = call.request;

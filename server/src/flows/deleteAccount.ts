@@ -70,7 +70,6 @@ export function deleteAccount(platform: Platform, id: string): Promise<Me> {
   const withPartner = async (scope: Scope): Promise<string[]> =>
     (await currentDuo(scope, id)).memberIds;
   return transact(platform, withPartner, async tx => {
-    tx.actor(id);
     await endTeamsOf(tx, id);
     await removeFromRooms(tx, id);
     await revokeAllSessions(tx, id);

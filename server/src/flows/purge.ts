@@ -7,8 +7,6 @@ import { transact } from '../platform/transact';
 import { isOpen, recountReports } from '../safety/reports';
 import { clips, evidenceRoster, reports, users } from '../schema';
 
-const BATCH = 100;
-
 /** SQL: an open report is by the member, is about them, or shows them. */
 const IN_OPEN_REPORT = sql`(
   exists (select from ${reports} as r
@@ -71,8 +69,7 @@ export async function purgeDue(platform: Platform): Promise<void> {
     .select({ id: users.id })
     .from(users)
     .where(isDue(now))
-    .orderBy(users.deletedAt)
-    .limit(BATCH);
+    .orderBy(users.deletedAt);
   for (const { id } of due) {
     await purge(platform, id).catch((err: unknown) =>
       platform.log.error({ err }, 'A purge failed')

@@ -9,8 +9,6 @@ import { removeFromRooms } from '../rooms';
 import { users, type Member } from '../schema';
 import { endTeamsOf } from '../teams';
 
-const SWEEP_BATCH = 100;
-
 /** Null is for good. A running suspension is never made shorter. */
 function endOf(member: Member, days: number | null, now: Date): Date | null {
   if (days === null) return null;
@@ -51,8 +49,7 @@ export async function reinstateDue(platform: Platform): Promise<void> {
   const due = await db
     .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.status, 'suspended'), lte(users.suspendedUntil, now)))
-    .limit(SWEEP_BATCH);
+    .where(and(eq(users.status, 'suspended'), lte(users.suspendedUntil, now)));
   for (const { id } of due) {
     await transact(platform, [id], async tx => {
       if (statusOf(tx.member(id), tx.now) === 'active') await reinstate(tx, id);

@@ -1,6 +1,8 @@
 import type { Plan } from '@lvm/core';
-import { readContact } from '../auth/contact';
 import { eq } from 'drizzle-orm';
+import { readContact } from '../auth/contact';
+import { createFeatures } from '../features';
+import { deleteAccount } from '../flows/deleteAccount';
 import { readConfig } from '../platform/config';
 import { openPlatform } from '../platform/open';
 import type { Platform } from '../platform/platform';
@@ -18,7 +20,8 @@ async function withMember(
   if (!config.local && !config.DATABASE_URL) {
     throw new Error('DATABASE_URL is missing: the address of PostgreSQL');
   }
-  const platform = await openPlatform(config, []).catch((error: Error) => {
+  const hooks = createFeatures({}).flatMap(feature => feature.hooks ?? []);
+  const platform = await openPlatform(config, hooks).catch((error: Error) => {
     if ((error.cause as NodeJS.ErrnoException | undefined)?.code !== 'ELOCKED')
       throw error;
     throw new Error(
@@ -51,5 +54,12 @@ export function givePlus(contact: string, plan: Plan): Promise<void> {
   return withMember(contact, async (platform, memberId) => {
     const end = await grantPlus(platform, memberId, plan);
     return `has Plus until ${end.toISOString()}`;
+  });
+}
+
+export function deleteMember(contact: string): Promise<void> {
+  return withMember(contact, async (platform, memberId) => {
+    await deleteAccount(platform, memberId);
+    return 'no longer has an account';
   });
 }

@@ -3,7 +3,7 @@ import {
   settingsError,
   type Environment,
 } from '../platform/config';
-import { productionProblems } from './production';
+import { settingsProblems } from './settings';
 
 /** Longer than calls and jobs are given to finish. */
 const STOP_DEADLINE_MS = 25_000;
@@ -35,7 +35,7 @@ function toldToStop(env: Environment): Promise<unknown> {
 /** Runs the server until the process is told to stop. */
 export async function serve(env: Environment): Promise<void> {
   const config = readConfig(env);
-  const problems = config.local ? [] : productionProblems(config, env);
+  const problems = settingsProblems(config, env);
   if (problems.length > 0) throw settingsError(problems);
   if (config.local) console.log('Starting in local mode...');
 

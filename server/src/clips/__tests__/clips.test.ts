@@ -135,6 +135,14 @@ describe('an upload', () => {
     expect(await codeOf(upload(other, PLAIN))).toBe('TERMS_REQUIRED');
   });
 
+  it('is described with its body', async () => {
+    const { paths } = await server.anyone.get('/openapi.json');
+    expect(paths['/v1/clips'].post).toMatchObject({
+      parameters: [{ name: 'kind' }],
+      requestBody: { content: { 'video/*': { schema: { format: 'binary' } } } },
+    });
+  });
+
   it('is refused past the rate limit', async () => {
     await server.setClock(
       Math.ceil(server.platform.clock.now().getTime() / HOUR_MS) * HOUR_MS

@@ -18,7 +18,7 @@ const PLAIN = 'no-sound.mp4';
 const passing = async () => 0;
 
 describe('a job', () => {
-  const real = chooseEngine({ local: true });
+  const real = chooseEngine();
   const encoder = vi.fn(real);
   const scorer = vi.fn(passing);
   const ffmpeg = tool => (tool === 'ffmpeg' ? encoder(tool) : real(tool));

@@ -44,7 +44,7 @@ export function colorsOf(pixels, { width, height }) {
 
 /** The picture as a player shows it. */
 export function look(bytes) {
-  return inWorkshop(chooseEngine({ local: true }), async ({ run, path }) => {
+  return inWorkshop(chooseEngine(), async ({ run, path }) => {
     await writeFile(path('file'), bytes);
     await run('ffmpeg', [
       '-i',

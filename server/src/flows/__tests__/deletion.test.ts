@@ -22,6 +22,7 @@ import {
 import { makeSpark, makeTeam } from '../../../testing/sparks';
 import { serverForSuite } from '../../../testing/suite';
 import { until } from '../../../testing/until';
+import { clips, users } from '../../schema';
 
 const server = serverForSuite({ parts: { scorer: async () => 0.1 } });
 let moderator;
@@ -167,6 +168,43 @@ it('leaves nothing in any table or file after 30 days, open reports or not', asy
   expect(entries).toMatchObject([{ action: 'dismiss', moderatorName: null }]);
   expect((await partner.get('/v1/sparks')).sparks).toHaveLength(1);
 }, 120_000);
+
+it('settles all that fell due before the clock answers, however much', async () => {
+  const now = server.platform.clock.now();
+  const due = new Date(now.getTime() + DAY_MS);
+  const some = fields =>
+    Array.from({ length: 101 }, () => ({ createdAt: now, ...fields }));
+  const person = {
+    displayName: 'Due',
+    birthDate: '1995-05-20',
+    timezone: 'UTC',
+  };
+  await server.db
+    .insert(users)
+    .values([
+      ...some({ ...person, status: 'suspended', suspendedUntil: due }),
+      ...some({ ...person, status: 'deleted', deletedAt: now }),
+    ]);
+  await server.db
+    .insert(clips)
+    .values(
+      some({
+        ownerId: moderator.id,
+        kind: 'knock',
+        status: 'removed',
+        durationSec: 1,
+        sampleName: 'city',
+        purgeAt: due,
+      })
+    );
+  await server.advance(SAFETY.reportableMs);
+  expect(
+    await rowsOf(`select distinct status from users where display_name = 'Due'`)
+  ).toEqual([{ status: 'active' }]);
+  expect(
+    await rowsOf(`select from clips where owner_id = '${moderator.id}'`)
+  ).toEqual([]);
+});
 
 it('finds every row that follows a deleted one by an index', async () => {
   const unindexed = await rowsOf(`select conname from pg_constraint as key

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import getPort from 'get-port';
+import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { apiClient, buyPlus, codeOf } from '../../../testing/client';
 import { runCommand } from '../../../testing/process';
@@ -157,6 +158,20 @@ describe.skipIf(!hasProductionEngines)('two production nodes', () => {
     const dropped = dropOf(await cy.connect());
     await cy.on(worker).post('/v1/auth/sign-out');
     expect((await dropped)[0]).toBe('io server disconnect');
+  });
+
+  it("deletes a suspended member's account at the operator's command", async () => {
+    const cy = await cluster.signUp(front);
+    const database = new pg.Client(cluster.env.DATABASE_URL);
+    await database.connect();
+    await database.query(
+      `update users set status = 'suspended' where id = $1`,
+      [cy.id]
+    );
+    await database.end();
+    const { stdout } = await runCommand(['delete', cy.contact], cluster.env);
+    expect(stdout).toBe(`${cy.contact} no longer has an account.`);
+    expect(await codeOf(cy.get('/v1/me'))).toBe('UNAUTHENTICATED');
   });
 
   it('serves metrics on their own port only', async () => {

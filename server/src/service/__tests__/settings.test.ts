@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { readConfig } from '../../platform/config';
-import { productionProblems } from '../production';
+import { settingsProblems } from '../settings';
 
 const GOOD = {
   NODE_ENV: 'production',
@@ -18,7 +18,7 @@ const GOOD = {
 
 /** The setting that each problem starts with. ffmpeg is the machine's affair. */
 const named = env =>
-  productionProblems(readConfig(env), env)
+  settingsProblems(readConfig(env), env)
     .map(problem => problem.split(' ')[0])
     .filter(name => name !== 'PATH');
 
@@ -66,10 +66,15 @@ describe('production settings', () => {
 
   it('wants ffmpeg', () => {
     const env = { ...GOOD, PATH: '/nowhere' };
-    expect(productionProblems(readConfig(env), env)).toEqual([
-      'PATH must lead to ffmpeg',
+    expect(settingsProblems(readConfig(env), env)).toEqual([
+      'PATH must lead to ffmpeg and ffprobe',
     ]);
   });
+});
+
+it("checks only the first moderator's spelling in local mode", () => {
+  expect(named({ FIRST_MODERATOR: '+14155550132' })).toEqual([]);
+  expect(named({ FIRST_MODERATOR: 'the boss' })).toEqual(['FIRST_MODERATOR']);
 });
 
 describe('any setting', () => {

@@ -1,5 +1,5 @@
-import which from 'which';
 import { readContact, type Contact } from '../auth/contact';
+import { hasSystemFfmpeg } from '../clips/ffmpeg';
 import type { Config, Environment } from '../platform/config';
 
 type Setting = keyof Config;
@@ -75,19 +75,21 @@ function* unreachableModerator(config: Config): Generator<string> {
     return;
   }
   const sender = contact.kind === 'email' ? 'SMTP_URL' : 'SMS_WEBHOOK_URL';
-  if (!config[sender]) yield `FIRST_MODERATOR cannot sign in without ${sender}`;
+  if (!config.local && !config[sender])
+    yield `FIRST_MODERATOR cannot sign in without ${sender}`;
 }
 
-/** Everything that stands in the way of production, so that one run names it all. */
-export function productionProblems(config: Config, env: Environment): string[] {
+/** Everything that stands in the way of a start, so that one run names it all. */
+export function settingsProblems(config: Config, env: Environment): string[] {
+  if (config.local) return [...unreachableModerator(config)];
   const problems = [
     // The defaults suit local mode, so they do not count as set.
     ...missing(name => Boolean(env[name]?.trim())),
     ...unsafe(config),
     ...unreachableModerator(config),
   ];
-  if (!which.sync('ffmpeg', { path: env.PATH, nothrow: true })) {
-    problems.push('PATH must lead to ffmpeg');
+  if (!hasSystemFfmpeg(env.PATH)) {
+    problems.push('PATH must lead to ffmpeg and ffprobe');
   }
   return problems;
 }
