@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   getPathFromState,
   type LinkingOptions,
 } from '@react-navigation/native';
@@ -16,6 +17,13 @@ const links = Object.fromEntries(
 export const linking: LinkingOptions<RootParams> = {
   prefixes: ['livevideomeeting://', SERVER_ORIGIN],
   config: { initialRouteName: 'Lounge', screens: links },
+  // A link goes back to a screen that is open, or a share link would stack a second Lounge.
+  getActionFromState({ routes }) {
+    const route = routes.at(-1);
+    return (
+      route && CommonActions.navigate(route.name, route.params, { pop: true })
+    );
+  },
   // A screen with no address shows that of the screen below, and keeps its params out of the URL.
   getPathFromState(state, config) {
     const route = state.routes.filter(({ name }) => name in links).at(-1);

@@ -1,3 +1,4 @@
+import type { CodeRequest, Person } from '@lvm/core';
 import type { PathConfig } from '@react-navigation/native';
 import type {
   NativeStackNavigationOptions,
@@ -5,30 +6,42 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { ReportContext } from '../../hooks/useReport';
 import type { Gate } from '../../store/session';
-import type { AccountParams } from './accountScreens';
-import type { ClipsParams } from './clipsScreens';
-import type { KnocksParams } from './knocksScreens';
-import type { LiveParams } from './liveScreens';
-import type { LoungeParams } from './loungeScreens';
-import type { PartyParams } from './partyScreens';
-import type { PlusParams } from './plusScreens';
-import type { SafetyParams } from './safetyScreens';
-import type { SparksParams } from './sparksScreens';
-import type { TeamsParams } from './teamsScreens';
+import type { DateParts } from '../../utils/birthDate';
 
-type AllParams = AccountParams &
-  ClipsParams &
-  KnocksParams &
-  LiveParams &
-  LoungeParams &
-  PartyParams &
-  PlusParams &
-  SafetyParams &
-  SparksParams &
-  TeamsParams;
+// A type, since the navigator wants an index signature, which an interface lacks.
+export type RootParams = {
+  Lounge: { share?: string } | undefined;
+  Welcome: undefined;
+  /** `typed` carries a birth date past a code that expired. */
+  Code: { request: CodeRequest; localCode?: string; typed?: DateParts };
+  BirthDate: { request: CodeRequest; code: string; typed?: DateParts };
+  Starting: undefined;
+  ProfileSetup: undefined;
+  Profile: undefined;
+  Terms: undefined;
+  /** `first` is set during profile setup, where the clip may be skipped. */
+  Recorder: { first?: boolean } | undefined;
+  KnockRecorder: { sparkId: string };
+  KnockWaiting: { knockId: string };
+  /** `knockId` starts that Knock playing. */
+  Knocks: { knockId?: string } | undefined;
+  /** `live`: whether the member's own tap allows camera and microphone. */
+  Room: { roomId: string; live: boolean };
+  Party: undefined;
+  Plus: undefined;
+  Report: ReportContext & { people: Person[] };
+  Settings: undefined;
+  Blocked: undefined;
+  RecentlyMet: undefined;
+  Suspended: undefined;
+  Moderation: undefined;
+  Sparks: undefined;
+  Chat: { sparkId: string };
+  Team: undefined;
+};
 
-export type RootParams = { [Name in keyof AllParams]: AllParams[Name] };
 export type RouteName = keyof RootParams;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
   RootParams,
@@ -50,10 +63,6 @@ export interface ScreenEntry<Name extends RouteName> {
   needsTerms?: boolean;
   options?: NativeStackNavigationOptions;
 }
-
-export type FeatureScreens<Params> = {
-  [Name in keyof Params & RouteName]: ScreenEntry<Name>;
-};
 
 declare global {
   namespace ReactNavigation {
