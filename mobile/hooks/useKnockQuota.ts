@@ -1,6 +1,6 @@
 import { PLUS, SECOND_MS, type Spark } from '@lvm/core';
 import { t } from '../locales';
-import { hoursAndMinutes } from '../utils/knocks';
+import { hoursAndMinutes } from '../utils/dates';
 import { useLimits } from './useMe';
 import { useServerNow } from './useServerNow';
 

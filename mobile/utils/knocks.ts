@@ -1,33 +1,15 @@
-import {
-  HOUR_MS,
-  KNOCK_LIFE_MS,
-  MINUTE_MS,
-  SECOND_MS,
-  type Knock,
-  type Person,
-} from '@lvm/core';
+import { HOUR_MS, KNOCK_LIFE_MS, type Knock, type Person } from '@lvm/core';
+import { millisecondsToHours } from 'date-fns/millisecondsToHours';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { t } from '../locales';
-
-const pad = (value: number): string => String(value).padStart(2, '0');
-
-/** `hh:mm`, rounded up, so that it never reads 00:00 while there is still a wait. */
-export function hoursAndMinutes(ms: number): string {
-  const minutes = Math.ceil(ms / MINUTE_MS);
-  return `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
-}
-
-export function minutesAndSeconds(ms: number): string {
-  const seconds = Math.ceil(ms / SECOND_MS);
-  return `${Math.floor(seconds / 60)}:${pad(seconds % 60)}`;
-}
 
 /** Rounded down, so that it never promises more time than there is. */
 export function timeLeft(knock: Knock, now: number): string {
   const ms = Math.min(KNOCK_LIFE_MS - 1, Date.parse(knock.expiresAt) - now);
   return ms >= HOUR_MS
-    ? t('knocks.timeLeft.hours', { count: Math.floor(ms / HOUR_MS) })
+    ? t('knocks.timeLeft.hours', { count: millisecondsToHours(ms) })
     : t('knocks.timeLeft.minutes', {
-        count: Math.max(1, Math.floor(ms / MINUTE_MS)),
+        count: Math.max(1, millisecondsToMinutes(ms)),
       });
 }
 

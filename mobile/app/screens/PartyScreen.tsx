@@ -4,7 +4,7 @@ import { SPACE } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 import { useParty } from '../../hooks/useParty';
 import { t } from '../../locales';
-import { hoursAndMinutes } from '../../utils/knocks';
+import { hoursAndMinutes } from '../../utils/dates';
 import { AppText } from '../components/AppText';
 import { PartyCountdown } from '../components/party/PartyCountdown';
 import { PartyRoomCard } from '../components/party/PartyRoomCard';

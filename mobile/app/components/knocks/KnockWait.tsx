@@ -5,7 +5,7 @@ import { RADIUS, SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import type { KnockConsent } from '../../../hooks/useKnockConsent';
 import { t } from '../../../locales';
-import { minutesAndSeconds } from '../../../utils/knocks';
+import { minutesAndSeconds } from '../../../utils/dates';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
