@@ -1,3 +1,3 @@
 export { renderScreen } from './renderScreen';
 export { aMe, aPerson, someLimits } from './samples';
-export { settle, startApp } from './startApp';
+export { moveApp, settle, startApp } from './startApp';

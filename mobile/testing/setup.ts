@@ -1,7 +1,35 @@
+import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// React Native's own versions of these can do less than Node's.
+const { AbortController, AbortSignal } = jest.requireActual(
+  'abort-controller/dist/abort-controller'
+);
+const { Headers, Request, Response } = jest.requireActual('whatwg-fetch');
+Object.assign(globalThis, {
+  AbortController,
+  AbortSignal,
+  Headers,
+  Request,
+  Response,
+});
+
+// React's warnings and errors in the store's listeners are only logged, so a log fails the test.
+const logged: string[] = [];
+// This one says only that a test did not wait for all that it set off.
+const HARMLESS = /not wrapped in act/;
+
+function failOnLogged() {
+  const errors = logged.splice(0).filter(text => !HARMLESS.test(text));
+  if (errors.length > 0) throw new Error(errors.join('\n\n'));
+}
+
+console.error = (...parts) => void logged.push(format(...parts));
+afterEach(failOnLogged);
+afterAll(failOnLogged);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(

@@ -6,6 +6,7 @@ export const aSpark = (displayName, fields = {}) => ({
   other: aPerson({ displayName }),
   unread: 0,
   knocksLeft: 1,
+  createdAt: new Date(Date.now() - 60_000).toISOString(),
   lastActivityAt: new Date(Date.now() - 60_000).toISOString(),
   ...fields,
 });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { connect } from '../services/connect';
 import { clearCredentials } from '../services/credentials';
 import { socket } from '../services/socket';
@@ -12,13 +13,20 @@ import { StubHttp } from './StubHttp';
 
 const running: { store: any; stop: ReturnType<typeof connect> }[] = [];
 
-// Fake, so that no timer outlives its test; they run by themselves unless a test moves them.
-beforeEach(() =>
+const appStateListeners = new Set<(state: string) => void>();
+
+beforeEach(() => {
+  // Time moves only in `settle`, so that a slow machine changes nothing.
   jest.useFakeTimers({
-    advanceTimers: true,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  })
-);
+  });
+  AppState.currentState = 'active';
+  socket.setInBackground(false);
+  AppState.addEventListener.mockImplementation((name, listener) => {
+    if (name === 'change') appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
 
 afterEach(async () => {
   cleanup();
@@ -35,6 +43,13 @@ afterEach(async () => {
 /** Moves time on, and lets whatever that sets off finish. */
 export function settle(ms = 20) {
   return act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** Sends the app to the background, or brings it back. */
+export async function moveApp(state: 'active' | 'background') {
+  AppState.currentState = state;
+  await act(async () => [...appStateListeners].forEach(heard => heard(state)));
+  await settle();
 }
 
 /**
