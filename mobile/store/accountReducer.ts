@@ -5,7 +5,7 @@ import { signedOut } from './events';
 
 interface Storage<State> {
   /** The fields that survive a restart. */
-  persist: (keyof State & string)[];
+  persist?: (keyof State & string)[];
   /** Raise it when their shape changes: what was stored is then dropped. */
   version?: number;
 }
@@ -13,7 +13,7 @@ interface Storage<State> {
 /** A slice's reducer, emptied on sign-out and stored as the slice asks. */
 export function accountReducer<State extends object>(
   slice: { name: string; reducer: Reducer<State> },
-  { persist, version = 1 }: Storage<NoInfer<State>>
+  { persist = [], version = 1 }: Storage<NoInfer<State>> = {}
 ): Reducer<State> {
   const reducer: Reducer<State> = (state, action) =>
     slice.reducer(signedOut.match(action) ? undefined : state, action);

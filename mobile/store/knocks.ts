@@ -26,7 +26,7 @@ const slice = createSlice({
 });
 
 export const { consentGiven, consentEnded } = slice.actions;
-export const knocksReducer = accountReducer(slice, { persist: [] });
+export const knocksReducer = accountReducer(slice);
 
 /**
  * The Knock whose acceptance may turn on camera and microphone right now. The

@@ -21,7 +21,7 @@ const slice = createSlice({
 });
 
 export const { toastHidden } = slice.actions;
-export const toastReducer = accountReducer(slice, { persist: [] });
+export const toastReducer = accountReducer(slice);
 
 export const showToast = (text: string): PayloadAction<Toast> =>
   slice.actions.toastShown({ text, tone: 'info' });
