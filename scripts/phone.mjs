@@ -1,16 +1,27 @@
 // Starts the server and Metro for a phone on this network. Arguments go to `expo start`.
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { root } from './cached.mjs';
+
+const mobile = join(root, 'mobile');
+
+/** Kept between starts, since an open app that sends an old secret is signed out. */
+function keptSecret() {
+  const file = join(mobile, '.expo/pairing-secret');
+  if (!existsSync(file)) {
+    mkdirSync(dirname(file), { recursive: true });
+    writeFileSync(file, randomBytes(24).toString('base64url'), { mode: 0o600 });
+  }
+  return readFileSync(file, 'utf8');
+}
 
 const HOST = process.env.HOST || '0.0.0.0';
 const PORT = process.env.PORT || '3000';
-const PAIRING_SECRET =
-  process.env.PAIRING_SECRET || randomBytes(24).toString('base64url');
+const PAIRING_SECRET = process.env.PAIRING_SECRET || keptSecret();
 
-const mobile = join(root, 'mobile');
 const expo = createRequire(join(mobile, 'package.json')).resolve(
   'expo/bin/cli'
 );
