@@ -12,7 +12,7 @@ import type {
   Recorder,
   ViewfinderProps,
 } from '../app/components/clips/viewfinderTypes';
-import { holdTake } from '../services/takes';
+import { dropTake, holdTake, keepTake, keptTake } from '../services/takes';
 import { haptics } from '../utils/haptics';
 import { useForeground } from './useForeground';
 
@@ -34,7 +34,8 @@ export interface Capture {
 
 export function useCapture(
   recorder: RefObject<Recorder | null>,
-  maxSec: number
+  maxSec: number,
+  purpose: string
 ): Capture {
   const focused = useIsFocused();
   const foreground = useForeground();
@@ -43,7 +44,7 @@ export function useCapture(
   const [problem, setProblem] = useState<CameraProblem>();
   const [recording, setRecording] = useState(false);
   const [failed, setFailed] = useState(false);
-  const [take, setTake] = useState<string>();
+  const [take, setTake] = useState(() => keptTake(purpose));
   const busy = useRef(false);
   const onReady = useCallback(() => setReady(true), []);
 
@@ -73,8 +74,8 @@ export function useCapture(
     setRecording(true);
     try {
       const recorded = await recorder.current.record(maxSec);
-      if (mounted.current) setTake(recorded);
-      else holdTake(recorded)();
+      if (mounted.current) setTake(keepTake(recorded, purpose));
+      else dropTake(recorded);
     } catch {
       setFailed(true);
     }

@@ -1,5 +1,6 @@
 import type { Clip, ClipKind } from '@lvm/core';
 import { useEffect, useRef, useState } from 'react';
+import { dropTake } from '../services/takes';
 import { uploadClip } from '../services/uploadClip';
 import { callFailed, serverAnswered } from '../store/connection';
 import { useAppDispatch } from '../store/hooks';
@@ -64,6 +65,7 @@ export function useClipUpload(
       attempt.finishing = true;
       setPhase('finishing');
       await finish.current(attempt.clip);
+      dropTake(take);
       haptics.success();
     } catch (thrown) {
       if (!wanted()) return;

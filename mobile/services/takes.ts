@@ -1,4 +1,5 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
 
 /** A take is a recording that is still on this device, named by its address. */
 export interface TakeUpload {
@@ -25,10 +26,39 @@ export async function postTake(
   return body;
 }
 
+const allTakes = (): Directory => new Directory(Paths.cache, 'takes');
+
+function discard(entry: Directory | File): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Files a recording under what it is for, where `keptTake` finds it after a restart. */
+export function keepTake(recorded: string, purpose: string): string {
+  const folder = new Directory(allTakes(), purpose);
+  discard(folder);
+  folder.create({ intermediates: true });
+  const file = new File(recorded);
+  file.moveSync(folder);
+  return file.uri;
+}
+
+export function keptTake(purpose: string): string | undefined {
+  const folder = new Directory(allTakes(), purpose);
+  return folder.exists ? folder.list()[0]?.uri : undefined;
+}
+
+export function dropTake(take: string): void {
+  discard(new File(take));
+}
+
+export function dropAllTakes(): void {
+  discard(allTakes());
+}
+
 /** Holds a take until the function that it answers with is called, which deletes it. */
 export function holdTake(take: string): () => void {
   return () => {
-    const file = new File(take);
-    if (file.exists) file.delete();
+    // Android takes the screens down when it closes an app; the member chose nothing.
+    if (AppState.currentState !== 'background') dropTake(take);
   };
 }

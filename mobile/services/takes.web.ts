@@ -29,13 +29,22 @@ export function postTake(
   });
 }
 
+// A take lives in the page's memory, so none is left after a reload.
+export const keepTake = (recorded: string): string => recorded;
+export const keptTake = (): undefined => undefined;
+export const dropAllTakes = (): void => blobs.clear();
+
+export function dropTake(take: string): void {
+  blobs.delete(take);
+  URL.revokeObjectURL(take);
+}
+
 /** While a take is held, the browser asks before it closes or reloads the page. */
 export function holdTake(take: string): () => void {
   const ask = (event: Event): void => event.preventDefault();
   window.addEventListener('beforeunload', ask);
   return () => {
     window.removeEventListener('beforeunload', ask);
-    blobs.delete(take);
-    URL.revokeObjectURL(take);
+    dropTake(take);
   };
 }

@@ -5,7 +5,9 @@ import { api } from '../services/api/base';
 import { sessionToken } from '../services/credentials';
 import { serverNow, setServerNow } from '../services/serverClock';
 import { socket } from '../services/socket';
+import { dropAllTakes } from '../services/takes';
 import { deviceTimeZone } from '../utils/deviceTimeZone';
+import { isTransient } from '../utils/errors';
 import { callFailed } from './connection';
 import { serverEvent, signedIn, signedOut } from './events';
 import { listen } from './listen';
@@ -34,18 +36,32 @@ listen({
   },
 });
 
-// The zone is reported at each start, as soon as the server can be reached.
+// An app can stay open for weeks, so a zone is reported at each start and on each change.
+let reportedZone: string | undefined;
+
 listen({
-  actionCreator: signedIn,
-  effect: async (_action, { dispatch, take, cancelActiveListeners }) => {
-    cancelActiveListeners();
-    const [{ payload }] = await take(me.matchFulfilled);
-    const timezone = deviceTimeZone();
-    if (payload.status === 'active' && payload.timezone !== timezone) {
-      void dispatch(changeProfile.initiate({ timezone }, { track: false }));
-    }
+  matcher: isAnyOf(signedIn, signedOut),
+  effect: () => {
+    reportedZone = undefined;
   },
 });
+
+listen({
+  matcher: me.matchFulfilled,
+  effect: async ({ payload }, { dispatch }) => {
+    const timezone = deviceTimeZone();
+    if (payload.status !== 'active' || timezone === reportedZone) return;
+    reportedZone = timezone;
+    if (payload.timezone === timezone) return;
+    const { error } = await dispatch(
+      changeProfile.initiate({ timezone }, { track: false })
+    );
+    if (error && isTransient(error)) reportedZone = undefined;
+  },
+});
+
+// A recording must not wait for whoever signs in next.
+listen({ actionCreator: signedOut, effect: dropAllTakes });
 
 listen({
   actionCreator: callFailed,

@@ -30,6 +30,8 @@ import type { Recorder } from './viewfinderTypes';
 
 interface ClipRecorderProps {
   kind: ClipKind;
+  /** The Spark that a Knock is for. An unsent recording is offered again only there. */
+  sparkId?: string;
   maxSec: number;
   submitLabel: string;
   title?: string;
@@ -44,6 +46,7 @@ interface ClipRecorderProps {
 /** A whole screen: camera, preview and upload. Children go above the controls. */
 export function ClipRecorder({
   kind,
+  sparkId,
   maxSec,
   submitLabel,
   title,
@@ -56,7 +59,7 @@ export function ClipRecorder({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const recorder = useRef<Recorder>(null);
-  const capture = useCapture(recorder, maxSec);
+  const capture = useCapture(recorder, maxSec, sparkId ?? kind);
   const upload = useClipUpload(kind, onUploaded);
   const [question, setQuestion] = useState<{ discard(): void }>();
   const { take, problem, recording, viewfinder } = capture;

@@ -9,11 +9,18 @@ import {
 import { StyleSheet } from 'react-native';
 import { VIDEO_BITS_PER_SEC, type ViewfinderProps } from './viewfinderTypes';
 
-/** One after the other: a phone shows one permission dialog at a time. */
+/**
+ * One after the other: a phone shows one permission dialog at a time. Only what is
+ * missing is asked for, since on Android any asking sends the app to the background.
+ */
 async function askForBoth(): Promise<boolean> {
+  const camera =
+    (await Camera.getCameraPermissionsAsync()).granted ||
+    (await Camera.requestCameraPermissionsAsync()).granted;
   return (
-    (await Camera.requestCameraPermissionsAsync()).granted &&
-    (await Camera.requestMicrophonePermissionsAsync()).granted
+    camera &&
+    ((await Camera.getMicrophonePermissionsAsync()).granted ||
+      (await Camera.requestMicrophonePermissionsAsync()).granted)
   );
 }
 

@@ -38,6 +38,7 @@ export function KnockComposer({
   return (
     <ClipRecorder
       kind='knock'
+      sparkId={spark.id}
       maxSec={CLIP.knockMaxSec}
       title={t('knocks.recorder.title', { name: spark.other.displayName })}
       submitLabel={t(

@@ -1,12 +1,14 @@
 // Doubles of the native modules, built from their types and sources.
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { File, Paths } from 'expo-file-system';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
 export const phone = {
   recordings: [],
   uploads: [],
-  deleted: [],
+  granted: new Set(),
   players: [],
   camera: jest.fn(),
   microphone: jest.fn(),
@@ -16,7 +18,7 @@ export function resetPhone() {
   Object.assign(phone, {
     recordings: [],
     uploads: [],
-    deleted: [],
+    granted: new Set(),
     players: [],
   });
   phone.camera.mockReset().mockResolvedValue({ granted: true });
@@ -32,45 +34,55 @@ function CameraView({ ref, onCameraReady, ...props }) {
   useImperativeHandle(ref, () => ({
     recordAsync: options =>
       new Promise((resolve, reject) => {
-        const uri = `file:///cache/take-${phone.recordings.length}.mov`;
-        const finish = () => resolve({ uri });
-        phone.recordings.push({ options, uri, finish, reject });
+        const file = new File(Paths.cache, `${randomUUID()}.mov`);
+        const finish = () => {
+          file.write('video');
+          resolve({ uri: file.uri });
+        };
+        phone.recordings.push({ options, finish, reject });
       }),
     stopRecording: () => phone.recordings.at(-1).finish(),
   }));
   return <View testID='camera' {...props} />;
 }
 
+const check = name => async () => ({ granted: phone.granted.has(name) });
+const request = name => async () => {
+  const answer = await phone[name]();
+  if (answer.granted) phone.granted.add(name);
+  return answer;
+};
+
 export const camera = {
   CameraView,
   Camera: {
-    requestCameraPermissionsAsync: phone.camera,
-    requestMicrophonePermissionsAsync: phone.microphone,
+    getCameraPermissionsAsync: check('camera'),
+    getMicrophonePermissionsAsync: check('microphone'),
+    requestCameraPermissionsAsync: request('camera'),
+    requestMicrophonePermissionsAsync: request('microphone'),
   },
 };
 
-export const fileSystem = {
-  File: class {
-    exists = true;
-    constructor(uri) {
-      this.uri = uri;
-    }
-    delete() {
-      phone.deleted.push(this.uri);
-    }
-    upload(url, options) {
-      return new Promise((resolve, reject) => {
-        options.signal.addEventListener('abort', reject);
-        const answer = (status, body) =>
-          resolve({
-            status,
-            body: typeof body === 'string' ? body : JSON.stringify(body),
-          });
-        phone.uploads.push({ uri: this.uri, url, ...options, answer, reject });
+// All else about files is the library's own mock, which keeps them in memory.
+File.prototype.upload = function (url, options) {
+  return new Promise((resolve, reject) => {
+    options.signal.addEventListener('abort', reject);
+    const answer = (status, body) =>
+      resolve({
+        status,
+        body: typeof body === 'string' ? body : JSON.stringify(body),
       });
-    }
-  },
+    phone.uploads.push({ uri: this.uri, url, ...options, answer, reject });
+  });
 };
+
+export function filesOnPhone(folder = Paths.cache) {
+  return folder
+    .list()
+    .flatMap(entry =>
+      entry instanceof File ? entry.uri : filesOnPhone(entry)
+    );
+}
 
 function createPlayer(uri, setUp) {
   const events = new EventEmitter();

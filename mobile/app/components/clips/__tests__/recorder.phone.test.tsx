@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
-import { aMe, renderScreen, settle } from '../../../../testing';
+import { Linking } from 'react-native';
+import { signOut } from '../../../../store/sessionActions';
+import { aMe, moveApp, renderScreen, settle } from '../../../../testing';
 import { ClipsMount } from '../../../mounts/ClipsMount';
 import { RecorderScreen } from '../../../screens/RecorderScreen';
 import { ClipPlayer } from '../ClipPlayer';
 import { ClipRecorder } from '../ClipRecorder';
-import { phone, resetPhone } from './natives';
+import { filesOnPhone, phone, resetPhone } from './natives';
 
 jest.mock('expo-camera', () => jest.requireActual('./natives').camera);
-jest.mock('expo-file-system', () => jest.requireActual('./natives').fileSystem);
 jest.mock('expo-video', () => jest.requireActual('./natives').video);
 // Drawing the ring frame by frame is slow here; the browser tests see it move.
 jest.mock('react-native-reanimated', () => ({
@@ -21,11 +21,7 @@ const CLIP = { id: 'clip-1', kind: 'lounge', status: 'pending' };
 const button = name => screen.getByRole('button', { name });
 const routeOf = app => app.navigation.getCurrentRoute().name;
 
-beforeEach(() => {
-  resetPhone();
-  AppState.currentState = 'active';
-  AppState.addEventListener.mockClear();
-});
+beforeEach(resetPhone);
 
 async function run(action) {
   await act(async () => void action());
@@ -34,15 +30,6 @@ async function run(action) {
 const press = name => run(() => fireEvent.press(button(name)));
 
 const wait = ms => run(() => jest.advanceTimersByTime(ms));
-
-function moveApp(state) {
-  AppState.currentState = state;
-  return run(() =>
-    [...AppState.addEventListener.mock.calls].forEach(
-      ([name, listener]) => name === 'change' && listener(state)
-    )
-  );
-}
 
 async function recorded(Screen = RecorderScreen) {
   const app = await renderScreen(Screen);
@@ -60,6 +47,7 @@ describe('the recorder', () => {
       facing: 'back',
       videoQuality: '720p',
     });
+    expect(phone.camera).toHaveBeenCalledTimes(1);
     expect(screen.queryByTestId('free-mark')).toBeNull();
     const start = button('Start recording');
     await run(() => [fireEvent.press(start), fireEvent.press(start)]);
@@ -70,7 +58,7 @@ describe('the recorder', () => {
     await wait(2100);
     await press('Stop recording');
     expect(screen.queryByTestId('camera')).toBeNull();
-    const { uri } = phone.recordings[0];
+    const [uri] = filesOnPhone();
     expect(phone.players).toMatchObject([{ uri, playing: true, loop: true }]);
 
     await press('Use this clip');
@@ -82,7 +70,7 @@ describe('the recorder', () => {
     expect(upload.url).toMatch(/\/v1\/clips\?kind=lounge$/);
     await run(() => upload.answer(200, CLIP));
     expect(routeOf(app)).toBe('Below');
-    expect(phone.deleted).toEqual([uri]);
+    expect(filesOnPhone()).toEqual([]);
   });
 
   it('gives Plus 20 s and marks the first 10', async () => {
@@ -146,7 +134,29 @@ describe('the recorder', () => {
     await press('Start recording');
     await interrupt(app);
     expect(button('Use this clip')).toBeEnabled();
-    expect(phone.deleted).toEqual([]);
+    expect(filesOnPhone()).toHaveLength(1);
+  });
+
+  it('offers a recording again after the app was closed, for its own purpose and account alone', async () => {
+    const close = async () => {
+      await moveApp('background');
+      screen.unmount();
+      await moveApp('active');
+    };
+    await recorded();
+    await close();
+    await renderScreen(() => (
+      <ClipRecorder kind='knock' sparkId='s' maxSec={10} submitLabel='Send' />
+    ));
+    expect(button('Start recording')).toBeEnabled();
+    await close();
+
+    const app = await renderScreen(RecorderScreen);
+    await press('Use this clip');
+    expect([phone.uploads[0].uri]).toEqual(filesOnPhone());
+    await close();
+    await app.store.dispatch(signOut());
+    expect(filesOnPhone()).toEqual([]);
   });
 
   it('keeps the recording and the progress through a silent link and a failing proxy', async () => {
@@ -186,7 +196,7 @@ describe('the recorder', () => {
     expect(phone.uploads[0].signal.aborted).toBe(false);
     await press('Discard');
     expect(phone.uploads[0].signal.aborted).toBe(true);
-    expect(phone.deleted).toHaveLength(1);
+    expect(filesOnPhone()).toEqual([]);
     expect(button('Start recording')).toBeEnabled();
     expect(screen.queryByText("You're offline")).toBeNull();
   });
