@@ -57,6 +57,8 @@ const config: ExpoConfig = {
       '@config-plugins/react-native-webrtc',
       { cameraPermission, microphonePermission },
     ],
+    // The text is English, and Android would mirror it on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

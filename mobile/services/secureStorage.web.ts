@@ -4,7 +4,7 @@
 export async function getItemAsync(key: string): Promise<string | null> {
   const value = sessionStorage.getItem(key) ?? localStorage.getItem(key);
   if (value !== null) sessionStorage.setItem(key, value);
-  return value;
+  return value || null;
 }
 
 export async function setItemAsync(key: string, value: string): Promise<void> {
@@ -16,5 +16,6 @@ export async function deleteItemAsync(key: string): Promise<void> {
   if (localStorage.getItem(key) === sessionStorage.getItem(key)) {
     localStorage.removeItem(key);
   }
-  sessionStorage.removeItem(key);
+  // Emptied and not removed, or a reload would take up another window's value.
+  sessionStorage.setItem(key, '');
 }
