@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 import {
   useMarkChatReadMutation,
   useNewestMessagesQuery,
@@ -10,6 +9,7 @@ import { selectTranscript } from '../store/chats';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { itemsOf, retryOutbox, selectOutbox } from '../store/outbox';
 import { timelineOf, type TimelineEntry } from '../utils/timeline';
+import { useForeground } from './useForeground';
 import { useSparkKnocks } from './useKnocks';
 import { useMe } from './useMe';
 import { useOnline } from './useOnline';
@@ -30,18 +30,12 @@ export interface Chat {
 function useReadMark(sparkId: string, upTo: string | undefined): void {
   const [markRead] = useMarkChatReadMutation();
   const focused = useIsFocused();
+  const foreground = useForeground();
   const online = useOnline();
+  const reading = focused && foreground && online;
   useEffect(() => {
-    if (!upTo || !focused || !online) return;
-    const mark = (): void => {
-      if (AppState.currentState !== 'background') {
-        void markRead({ sparkId, upTo });
-      }
-    };
-    mark();
-    const watch = AppState.addEventListener('change', mark);
-    return () => watch.remove();
-  }, [markRead, sparkId, upTo, focused, online]);
+    if (upTo && reading) void markRead({ sparkId, upTo });
+  }, [markRead, sparkId, upTo, reading]);
 }
 
 export function useChat(sparkId: string): Chat {

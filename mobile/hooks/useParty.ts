@@ -4,6 +4,8 @@ import { useEffect } from 'react';
 import type { AppNavigation } from '../app/navigation/types';
 import { t } from '../locales';
 import { usePartyQuery, useTakeSeatsMutation } from '../services/api/party';
+import { selectHiddenIds } from '../store/hidden';
+import { useAppSelector } from '../store/hooks';
 import { errorCode } from '../utils/errors';
 import { haptics } from '../utils/haptics';
 import { useServerNow } from './useServerNow';
@@ -33,6 +35,14 @@ export function useParty(): PartyResult {
   });
   const [takeSeats, { isLoading, originalArgs }] = useTakeSeatsMutation();
   const { data, refetch } = query;
+  const hiddenIds = useAppSelector(selectHiddenIds);
+  const shown = data && {
+    ...data,
+    rooms: data.rooms.filter(
+      ({ members }) =>
+        !members.some(({ person }) => hiddenIds.includes(person.id))
+    ),
+  };
   const now = useServerNow(SECOND_MS / 2);
   const turnsAt = data && (data.open ? data.closesAt : data.opensAt);
   const msLeft = turnsAt ? Math.max(0, Date.parse(turnsAt) - now) : Infinity;
@@ -55,7 +65,7 @@ export function useParty(): PartyResult {
   }
 
   return {
-    query,
+    query: { data: shown, error: query.error, refetch },
     msLeft,
     joining: isLoading ? originalArgs : undefined,
     join: seating => void join(seating),

@@ -1,7 +1,7 @@
 import type { NoticeTarget } from '@lvm/core';
 import { useEffect } from 'react';
 import { navigationRef } from '../app/navigation/navigationRef';
-import { useRegisterPushTokenMutation } from '../services/api/knocks';
+import { useRegisterPushTokenMutation } from '../services/api/account';
 import type { PushGateway } from '../services/pushGateway';
 import { selectSocketConnected } from '../store/connection';
 import { useAppSelector } from '../store/hooks';
@@ -26,7 +26,7 @@ export function usePush(gateway: PushGateway): void {
   const [register] = useRegisterPushTokenMutation();
   const connected = useAppSelector(selectSocketConnected);
 
-  // On every connection: tokens change, and a sign-out elsewhere clears this one.
+  // On every connection, since tokens change.
   useEffect(() => {
     if (!connected) return;
     gateway

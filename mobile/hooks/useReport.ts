@@ -10,13 +10,12 @@ import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { object, string, type InferType } from 'yup';
 import { t } from '../locales';
-import { useBlockMemberMutation } from '../services/api/safety';
 import { useAppDispatch } from '../store/hooks';
 import { enqueue } from '../store/outbox';
-import { errorCode, errorText } from '../utils/errors';
 import { haptics } from '../utils/haptics';
 import { newId } from '../utils/newId';
 import { textSchema } from '../utils/textSchema';
+import { useBlock } from './useBlock';
 import { useOnline } from './useOnline';
 import { useToast } from './useToast';
 
@@ -42,8 +41,6 @@ export interface Reporting {
   hasNote: boolean;
   send(): void;
   block(): void;
-  blocking: boolean;
-  blockError?: string;
 }
 
 export function useReport(
@@ -56,7 +53,7 @@ export function useReport(
   const online = useOnline();
   // One id for the sheet, so that a double tap makes one report.
   const [id] = useState(newId);
-  const [blockMember, { isLoading, error }] = useBlockMemberMutation();
+  const block = useBlock();
   const { control, handleSubmit } = useForm<ReportFields>({
     resolver: yupResolver(schema),
     defaultValues: { note: '' },
@@ -83,24 +80,13 @@ export function useReport(
     toast.show(t(`safety.report.${online ? 'sent' : 'queued'}`, { name }));
   }
 
-  async function block(): Promise<void> {
-    const result = await blockMember(person.id);
-    if (result.error) return haptics.error();
-    onDone();
-    haptics.success();
-    toast.show(t('safety.report.blocked', { name }));
-  }
-
   return {
     control,
     hasNote: note.trim() !== '',
     send: () => void handleSubmit(queue, haptics.error)(),
-    block: () => void block(),
-    blocking: isLoading,
-    blockError:
-      error &&
-      (errorCode(error) === 'OFFLINE'
-        ? t('safety.report.blockOffline')
-        : errorText(error)),
+    block() {
+      onDone();
+      block(person);
+    },
   };
 }

@@ -2,13 +2,20 @@ import { MINUTE_MS } from '@lvm/core';
 import {
   createSelector,
   createSlice,
+  isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { api } from '../services/api/base';
 import { accountReducer } from './accountReducer';
 import { serverEvent, signedOut } from './events';
 import { listen, listenFor } from './listen';
-import { deliveredOf, itemsOf, queuedOf, selectOutbox } from './outbox';
+import {
+  avoidedBy,
+  delivered,
+  enqueue,
+  selectOutbox,
+  type Outgoing,
+} from './outbox';
 import type { RootState } from '.';
 
 /** Long enough for answers already on their way; after that the server leaves the person out. */
@@ -29,15 +36,12 @@ const slice = createSlice({
 });
 
 export const { personHidden, personUnhidden } = slice.actions;
-export const hiddenReducer = accountReducer(slice, { persist: [] });
+export const hiddenReducer = accountReducer(slice);
 
 /** People to leave out of whatever the server sent, until it has caught up. */
 export const selectHiddenIds: (state: RootState) => string[] = createSelector(
   [(state: RootState) => state.hidden.ids, selectOutbox],
-  (ids, items) => [
-    ...ids,
-    ...itemsOf(items, 'report').map(item => item.body.targetUserId),
-  ],
+  (ids, items) => [...ids, ...items.flatMap(item => avoidedBy(item) ?? [])],
   {
     memoizeOptions: {
       resultEqualityCheck: (a: string[], b: string[]) => a.join() === b.join(),
@@ -49,13 +53,10 @@ listenFor(serverEvent('person:hidden'), (payload, { dispatch }) =>
   dispatch(personHidden(payload.id))
 );
 
-listenFor(queuedOf('report'), (payload, { dispatch }) =>
-  dispatch(personHidden(payload.body.targetUserId))
-);
-
-listenFor(deliveredOf('report'), (payload, { dispatch }) =>
-  dispatch(personHidden(payload.body.targetUserId))
-);
+listenFor<Outgoing>(isAnyOf(enqueue, delivered), (item, { dispatch }) => {
+  const id = avoidedBy(item);
+  if (id) dispatch(personHidden(id));
+});
 
 listen({
   actionCreator: personHidden,

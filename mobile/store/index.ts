@@ -20,6 +20,7 @@ import { plusReducer } from './plus';
 import { sparksReducer } from './sparks';
 import { teamsReducer } from './teams';
 import './outboxSender';
+import './outboxStorage';
 import './sessionEffects';
 
 const reducer = combineReducers({

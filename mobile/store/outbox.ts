@@ -19,6 +19,7 @@ interface Calls {
   like: { body: LikeRequest; answer: LikeResult };
   message: { body: MessageDraft; answer: Message };
   report: { body: ReportRequest; answer: { id: string; status: string } };
+  block: { body: { id: string; userId: string }; answer: object };
 }
 
 export type OutboxKind = keyof Calls;
@@ -59,6 +60,9 @@ const slice = createSlice({
         state.items.push(payload);
       },
     },
+    restored(state, { payload }: PayloadAction<OutboxItem[]>) {
+      state.items = payload;
+    },
     /** The member asks for another try now. */
     retryOutbox(state) {
       for (const item of state.items) item.status = 'sending';
@@ -82,9 +86,16 @@ const slice = createSlice({
   },
 });
 
-export const { enqueue, retryOutbox, stalled, delivered, refused } =
+export const { enqueue, restored, retryOutbox, stalled, delivered, refused } =
   slice.actions;
-export const outboxReducer = accountReducer(slice, { persist: ['items'] });
+/** `outboxStorage` stores it, item by item. */
+export const outboxReducer = accountReducer(slice);
+
+/** The person whom a report or a block gets the member away from. */
+export function avoidedBy(item: Outgoing): string | undefined {
+  if (item.kind === 'report') return item.body.targetUserId;
+  return item.kind === 'block' ? item.body.userId : undefined;
+}
 
 export function queuedOf<Kind extends OutboxKind>(
   kind: Kind

@@ -8,6 +8,7 @@ import { selectOnline, socketConnected } from './connection';
 import { signedIn, signedOut } from './events';
 import { listen } from './listen';
 import {
+  avoidedBy,
   delivered,
   enqueue,
   refused,
@@ -26,7 +27,9 @@ const URLS = {
   view: '/v1/lounge/views',
   like: '/v1/likes',
   report: '/v1/reports',
+  block: '/v1/blocks',
 };
+const KINDS = ['message', ...Object.keys(URLS)] as OutboxKind[];
 
 type Batch = [OutboxItem, ...OutboxItem[]];
 
@@ -35,9 +38,9 @@ interface Store {
   getState(): RootState;
 }
 
-/** Reports go first, the rest in order, and consecutive views together. */
+/** Reports and blocks go first, the rest in order, and consecutive views together. */
 function nextBatch(items: OutboxItem[]): Batch | undefined {
-  const first = items.find(item => item.kind === 'report') ?? items[0];
+  const first = items.find(avoidedBy) ?? items[0];
   if (first?.kind !== 'view') return first && [first];
   const run = items.slice(1, VIEWS_PER_CALL);
   const end = run.findIndex(item => item.kind !== 'view');
@@ -146,8 +149,7 @@ class Sender {
     // With no server at all everything waits together, which keeps the order.
     this.release();
     const timer = setTimeout(() => this.wake(), waitMs);
-    for (const each of ['view', 'like', 'message', 'report'] as const)
-      this.held.set(each, timer);
+    for (const each of KINDS) this.held.set(each, timer);
     this.store.dispatch(stalled());
   }
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useReport } from '../../hooks/useReport';
 import { t } from '../../locales';
-import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { PersonRow } from '../components/PersonRow';
@@ -71,28 +70,21 @@ function ReportSheet({
       title={t('safety.report.title', { name: person.displayName })}
       onClose={back}
       footer={
-        <>
-          {report.blockError && (
-            <Banner tone='error' text={report.blockError} />
-          )}
-          <View style={styles.actions}>
-            <Button
-              variant='outlined'
-              tone='red'
-              icon='ban'
-              label={t('safety.report.block')}
-              busy={report.blocking}
-              onPress={report.block}
-            />
-            <Button
-              tone='red'
-              label={t('safety.report.send')}
-              disabled={report.blocking}
-              onPress={report.send}
-              style={styles.send}
-            />
-          </View>
-        </>
+        <View style={styles.actions}>
+          <Button
+            variant='outlined'
+            tone='red'
+            icon='ban'
+            label={t('safety.report.block')}
+            onPress={report.block}
+          />
+          <Button
+            tone='red'
+            label={t('safety.report.send')}
+            onPress={report.send}
+            style={styles.send}
+          />
+        </View>
       }
     >
       <ReportForm control={report.control} />

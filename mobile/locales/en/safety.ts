@@ -21,8 +21,6 @@ export const safety = {
     queued:
       "You won't see %{name} again. Your report will be sent once you are online.",
     blocked: 'You blocked %{name}.',
-    blockOffline:
-      "You're offline, and Block needs a connection. A report hides them now.",
     discardTitle: 'Discard this report?',
     discardBody: 'Your note has not been sent.',
     discard: 'Discard',
@@ -61,7 +59,7 @@ export const safety = {
     account: 'Account',
     unsentTitle: 'Sign out now?',
     unsentBody:
-      'Some of your messages, Likes or reports have not been sent yet. Signing out discards them.',
+      'Some of your messages, Likes, reports or blocks have not been sent yet. Signing out discards them.',
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
     deleteBody:

@@ -2,13 +2,12 @@ import { HOUR_MS } from '@lvm/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getCalendars } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
 import { enqueue, selectOutbox } from '../../store/outbox';
 import { selectGate, selectLimits } from '../../store/session';
 import { beginSession, signOut } from '../../store/sessionActions';
 import { aMe, someLimits } from '../../testing/samples';
-import { settle, startApp } from '../../testing/startApp';
-import { serverNow } from '../serverClock';
+import { moveApp, settle, startApp } from '../../testing/startApp';
+import { serverNow, setServerNow } from '../serverClock';
 import { socket } from '../socket';
 
 const gate = app => selectGate(app.store.getState());
@@ -22,11 +21,6 @@ async function stored() {
   return JSON.stringify(
     await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
   );
-}
-
-async function moveTo(state) {
-  AppState.addEventListener.mock.calls.at(-1)[1](state);
-  await settle();
 }
 
 test('keeps the token in the secure store alone, and leaves nothing on sign-out', async () => {
@@ -102,18 +96,35 @@ test("limits renew at the server's midnight, whatever the phone's clock says", a
   expect(selectLimits(app.store.getState()).likesLeft).toBe(50);
 });
 
-test("reports the phone's time zone at the start", async () => {
-  getCalendars.mockReturnValueOnce([{ timeZone: 'Asia/Kolkata' }]);
+test("a start with no network goes by the server's time as last known", async () => {
   const app = await startApp();
-  expect(app.http.callsTo('PATCH /v1/me')[0].body).toEqual({
-    timezone: 'Asia/Kolkata',
-  });
+  await app.emit('clock:set', { now: inAnHour() });
+  const kept = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  // A new process has nothing in memory.
+  setServerNow(new Date().toISOString());
+  await AsyncStorage.multiSet(kept);
+
+  await startApp({ me: null, offline: true });
+  expect(serverNow() - Date.now()).toBe(HOUR_MS);
+});
+
+test("reports the phone's time zone at the start, and when it has changed", async () => {
+  const reported = () => app.http.callsTo('PATCH /v1/me').map(c => c.body);
+  getCalendars.mockReturnValue([{ timeZone: 'Asia/Kolkata' }]);
+  const app = await startApp();
+  await moveApp('active');
+  expect(reported()).toEqual([{ timezone: 'Asia/Kolkata' }]);
+
+  getCalendars.mockReturnValue([{ timeZone: 'Europe/Oslo' }]);
+  await moveApp('active');
+  expect(reported().at(-1)).toEqual({ timezone: 'Europe/Oslo' });
+  getCalendars.mockReturnValue([{ timeZone: 'UTC' }]);
 });
 
 test('the socket closes in the background unless it is held open', async () => {
   const app = await startApp();
   const release = socket.holdOpen();
-  await moveTo('background');
+  await moveApp('background');
   expect(socket.connected).toBe(true);
   release();
   expect(socket.connected).toBe(false);
@@ -122,7 +133,7 @@ test('the socket closes in the background unless it is held open', async () => {
   ).rejects.toMatchObject({ code: 'OFFLINE' });
 
   app.http.routes['GET /v1/me'] = { ...app.me, displayName: 'Missed' };
-  await moveTo('active');
+  await moveApp('active');
   expect(socket.connected).toBe(true);
   expect(app.store.getState().session.me.displayName).toBe('Missed');
 });

@@ -34,6 +34,13 @@ export const accountApi = api.injectEndpoints({
     changeProfile: build.mutation<Me, ProfileChange>({
       query: body => ({ url: '/v1/me', method: 'PATCH', body }),
     }),
+    registerPushToken: build.mutation<object, string>({
+      query: token => ({
+        url: '/v1/push-token',
+        method: 'POST',
+        body: { token },
+      }),
+    }),
   }),
 });
 
@@ -42,4 +49,5 @@ export const {
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useChangeProfileMutation,
+  useRegisterPushTokenMutation,
 } = accountApi;

@@ -47,13 +47,6 @@ export const knocksApi = api.injectEndpoints({
       query: id => ({ url: `/v1/knocks/${id}/join`, method: 'POST' }),
       invalidatesTags: ['Knocks'],
     }),
-    registerPushToken: build.mutation<object, string>({
-      query: token => ({
-        url: '/v1/push-token',
-        method: 'POST',
-        body: { token },
-      }),
-    }),
   }),
 });
 
@@ -65,5 +58,4 @@ export const {
   useAcceptKnockMutation,
   useDeclineKnockMutation,
   useJoinKnockMutation,
-  useRegisterPushTokenMutation,
 } = knocksApi;

@@ -7,7 +7,7 @@ import type {
   QueueItem,
   Suspension,
 } from '@lvm/core';
-import { personHidden, personUnhidden } from '../../store/hidden';
+import { personUnhidden } from '../../store/hidden';
 import { api } from './base';
 
 export interface ListPage<Row> {
@@ -62,18 +62,6 @@ export const safetyApi = api.injectEndpoints({
         'entries',
         'Moderation'
       ),
-      blockMember: build.mutation<unknown, string>({
-        query: userId => ({
-          url: '/v1/blocks',
-          method: 'POST',
-          body: { userId },
-        }),
-        onQueryStarted: (userId, { dispatch, queryFulfilled }) =>
-          queryFulfilled.then(
-            () => void dispatch(personHidden(userId)),
-            leaveToCaller
-          ),
-      }),
       unblockMember: build.mutation<unknown, string>({
         query: userId => ({ url: `/v1/blocks/${userId}`, method: 'DELETE' }),
         invalidatesTags: ['Blocks', 'Party'],
@@ -112,7 +100,6 @@ export const {
   useModerationQueueInfiniteQuery,
   useSuspensionsInfiniteQuery,
   useModerationLogInfiniteQuery,
-  useBlockMemberMutation,
   useUnblockMemberMutation,
   useDeleteAccountMutation,
   useDecideItemMutation,

@@ -14,8 +14,10 @@ const view = clipId => item('view', { clipId });
 const like = clipId => item('like', { clipId });
 const message = body => item('message', { sparkId: 's', body });
 const report = targetUserId => item('report', { targetUserId });
+const block = userId => item('block', { userId });
 
 const routes = {
+  'POST /v1/blocks': {},
   'POST /v1/lounge/views': { limits: someLimits() },
   'POST /v1/likes': { sparks: [], limits: someLimits({ likesLeft: 49 }) },
   'POST /v1/reports': { id: 'r', status: 'open' },
@@ -31,11 +33,12 @@ async function queue(app, ...actions) {
   await settle();
 }
 
-test('sends reports first, the rest in order, and consecutive views together', async () => {
+test('sends reports and blocks first, the rest in order, and consecutive views together', async () => {
   const app = await startApp({ routes });
   await app.goOffline();
   await queue(app, view('a'), view('b'), like('b'), view('c'), report('c'));
-  expect(statuses(app)).toEqual(Array(5).fill('failed'));
+  await queue(app, block('d'));
+  expect(statuses(app)).toEqual(Array(6).fill('failed'));
 
   await app.goOnline();
   expect(
@@ -45,6 +48,7 @@ test('sends reports first, the rest in order, and consecutive views together', a
     ])
   ).toEqual([
     ['/v1/reports', undefined],
+    ['/v1/blocks', undefined],
     ['/v1/lounge/views', ['a', 'b']],
     ['/v1/likes', undefined],
     ['/v1/lounge/views', ['c']],
@@ -72,19 +76,36 @@ test('finds by itself that the server is back', async () => {
   expect(statuses(app)).toEqual([]);
 });
 
-test('survives a restart with no network, and keeps its report in force', async () => {
+test('survives a restart with no network, and keeps its report and block in force', async () => {
   const before = await startApp({ routes });
   await before.goOffline();
-  await queue(before, message('hello'), report('rude'));
+  await queue(before, message('hello'), report('rude'), block('dull'));
 
   const after = await startApp({
     me: null,
     offline: true,
     routes: { ...routes, 'GET /v1/me': before.me },
   });
-  expect(selectHiddenIds(after.store.getState())).toEqual(['rude']);
+  expect(selectHiddenIds(after.store.getState())).toEqual(['rude', 'dull']);
   await after.goOnline();
   expect(after.emitter.sent.map(each => each.payload.body)).toEqual(['hello']);
+});
+
+test("two tabs keep each other's items, in order, until they have gone", async () => {
+  const reopen = () => startApp({ me: null, offline: true });
+  const waiting = app =>
+    selectOutbox(app.store.getState()).map(each => each.body.body);
+  const first = await startApp({ offline: true });
+  const second = await reopen();
+  await queue(second, message('one'), message('two'));
+  await queue(first, message('three'));
+  await queue(second, message('four'));
+
+  const third = await reopen();
+  expect(waiting(third)).toEqual(['one', 'two', 'three', 'four']);
+  await third.goOnline();
+  expect(third.emitter.sent).toHaveLength(4);
+  expect(waiting(await reopen())).toEqual([]);
 });
 
 test("never sends one account's items as another", async () => {

@@ -2,9 +2,9 @@ import type { Spark } from '@lvm/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme';
+import { useBlock } from '../../../hooks/useBlock';
 import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales';
-import { useBlockMemberMutation } from '../../../services/api/safety';
 import { useUnsparkMutation } from '../../../services/api/sparks';
 import { errorText } from '../../../utils/errors';
 import { AppText } from '../AppText';
@@ -22,11 +22,8 @@ export function ConfirmParting({
   parting,
   spark: { id, other },
 }: ConfirmPartingProps): ReactElement {
-  const calls = {
-    unspark: useUnsparkMutation(),
-    block: useBlockMemberMutation(),
-  };
-  const [call, { error, isLoading }] = calls[parting];
+  const block = useBlock();
+  const [unspark, { error, isLoading }] = useUnsparkMutation();
   const isPartner = useMe().team?.partner.id === other.id;
   return (
     <View style={styles.content}>
@@ -43,7 +40,7 @@ export function ConfirmParting({
         tone='red'
         label={t(`sparks.menu.${parting}`)}
         busy={isLoading}
-        onPress={() => void call(parting === 'block' ? other.id : id)}
+        onPress={() => (parting === 'block' ? block(other) : void unspark(id))}
       />
     </View>
   );

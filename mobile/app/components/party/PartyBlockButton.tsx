@@ -1,8 +1,7 @@
 import type { Person } from '@lvm/core';
 import { useState, type ReactElement } from 'react';
-import { useToast } from '../../../hooks/useToast';
+import { useBlock } from '../../../hooks/useBlock';
 import { t } from '../../../locales';
-import { useBlockMemberMutation } from '../../../services/api/safety';
 import { ListRow } from '../ListRow';
 import { RoundButton } from '../RoundButton';
 import { Sheet } from '../Sheet';
@@ -13,16 +12,8 @@ export function PartyBlockButton({
 }: {
   people: Person[];
 }): ReactElement {
-  const toast = useToast();
+  const block = useBlock();
   const [choosing, setChoosing] = useState(false);
-  const [blockMember, { isLoading }] = useBlockMemberMutation();
-
-  async function block({ id, displayName: name }: Person): Promise<void> {
-    setChoosing(false);
-    const { error } = await blockMember(id);
-    if (error) toast.error(error);
-    else toast.show(t('safety.report.blocked', { name }));
-  }
 
   return (
     <>
@@ -30,7 +21,6 @@ export function PartyBlockButton({
         icon='ban'
         color='quiet'
         label={t('party.block')}
-        busy={isLoading}
         onPress={() => setChoosing(true)}
       />
       <Sheet
@@ -44,7 +34,10 @@ export function PartyBlockButton({
             destructive
             icon='ban'
             title={t('party.blockPerson', { name: person.displayName })}
-            onPress={() => void block(person)}
+            onPress={() => {
+              setChoosing(false);
+              block(person);
+            }}
           />
         ))}
       </Sheet>

@@ -114,15 +114,12 @@ describe('Chat', () => {
     expect(app.navigated).toMatchObject([{ name: 'Sparks' }]);
   });
 
-  it('asks before a block, says when it fails, and then keeps nothing', async () => {
+  it('asks before a block, which keeps nothing, offline too', async () => {
     const app = await openChat([fromBo('Secret')]);
-    app.http.routes['POST /v1/blocks'] = { code: 'RATE_LIMITED', message: '' };
+    await app.goOffline();
     await press('More options');
     await press(/^Block/);
-    await press('Block');
-    expect(screen.getByText(/Too many tries/)).toBeTruthy();
-
-    app.http.routes['POST /v1/blocks'] = {};
+    expect(app.navigated).toEqual([]);
     await press('Block');
     expect(app.navigated).toMatchObject([{ name: 'Sparks' }]);
     expect(JSON.stringify(app.store.getState().sparks)).not.toContain('Secret');

@@ -80,12 +80,20 @@ describe('the report sheet', () => {
     expect([app.route(), app.sent()]).toEqual(['Below', []]);
   });
 
-  it('offline, says that Block cannot go, and a report hides the person at once', async () => {
-    const app = await open({}, { offline: true });
+  it('offline, a block hides the person at once and goes later', async () => {
+    const routes = { 'POST /v1/blocks': {} };
+    const app = await open({}, { offline: true, routes });
     await press('Block');
-    await settle(10_000);
-    expect(screen.getByText(/Block needs a connection/)).toBeOnTheScreen();
-    expect(selectHiddenIds(app.store.getState())).toEqual([]);
+    expect(app.route()).toBe('Below');
+    expect(selectHiddenIds(app.store.getState())).toContain(ben.id);
+    await app.goOnline();
+    expect(app.http.callsTo('POST /v1/blocks')).toMatchObject([
+      { body: { userId: ben.id } },
+    ]);
+  });
+
+  it('offline, a report hides the person at once and goes later', async () => {
+    const app = await open({}, { offline: true });
     await press(/Spam/, 'radio');
     await press('Send report');
     expect(selectHiddenIds(app.store.getState())).toContain(ben.id);
