@@ -74,7 +74,7 @@ const [passed, failed, skipped] = ['passed', 'failed', 'skipped'].map(kind =>
 const skipsFail = process.env.CI === 'true' && skipped > 0;
 if (skipped > 0) {
   console.log(
-    '\nSome tests need PostgreSQL, Redis, SeaweedFS or ffmpeg installed.',
+    '\nSome tests need PostgreSQL, Redis, SeaweedFS, coturn or ffmpeg installed.',
     skipsFail ? 'With CI=true none may be skipped.' : ''
   );
 }
