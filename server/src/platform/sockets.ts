@@ -66,6 +66,10 @@ export function serveSockets(
   function serve(socket: Socket): void {
     const { memberId, sessionId } = socket.data as SocketData;
     void socket.join([memberChannel(memberId), sessionChannel(sessionId)]);
+    // A sign-out or suspension just before the join missed this socket.
+    platform.background(() =>
+      callerOf(socket).catch(() => socket.conn.close())
+    );
     const now = platform.clock.now().toISOString();
     socket.emit('clock:set', { now });
 

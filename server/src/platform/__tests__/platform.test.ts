@@ -83,6 +83,18 @@ describe('the API', () => {
     );
   });
 
+  test('a socket whose session ends while it is let in is dropped', async () => {
+    const member = await server.signUp();
+    server.platform.realtime.io.use(async ({ handshake }, next) => {
+      if (handshake.auth.token === member.token) {
+        await member.post('/v1/auth/sign-out');
+      }
+      next();
+    });
+    const { socket } = await member.connect();
+    await expect.poll(() => socket.connected, { timeout: 20_000 }).toBe(false);
+  });
+
   test('a profile keeps text as text, and a move gives no extra reset', async () => {
     await server.setClock('2030-01-01T10:00:00Z');
     const member = await server.signUp();
