@@ -375,6 +375,8 @@ CREATE INDEX "handouts_partner_id_index" ON "handouts" USING btree ("partner_id"
 CREATE INDEX "requests_kept_until_index" ON "requests" USING btree ("kept_until") WHERE "requests"."kept_until" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at") WHERE "subscriptions"."check_at" is not null;--> statement-breakpoint
+CREATE INDEX "daily_usage_day_index" ON "daily_usage" USING btree ("day");--> statement-breakpoint
+CREATE INDEX "knock_counts_day_index" ON "knock_counts" USING btree ("day");--> statement-breakpoint
 CREATE INDEX "users_suspended_until_index" ON "users" USING btree ("suspended_until") WHERE "users"."status" = 'suspended';--> statement-breakpoint
 CREATE INDEX "users_push_token_index" ON "users" USING btree ("push_token") WHERE "users"."push_token" is not null;--> statement-breakpoint
 CREATE INDEX "users_deleted_at_index" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint

@@ -8,6 +8,7 @@ import type { Tx } from '../platform/platform';
 import { transact } from '../platform/transact';
 import { users, type Member } from '../schema';
 import { toMe } from './me';
+import { forgetOldDays } from './usage';
 
 /** Left out keeps the value; empty clears it. */
 function optionalText(
@@ -39,6 +40,7 @@ async function changeProfile(
 
 export function profilesFeature(): Feature {
   return {
+    sweep: forgetOldDays,
     register({ route, platform }) {
       route(profileRoutes.read, call => toMe(call, call.member));
       route(profileRoutes.change, ({ member, body }) =>

@@ -1,7 +1,8 @@
 import type { Clip } from '@lvm/core';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { clipAddresses } from '../platform/mediaAddress';
 import type { Scope } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { clips, type ClipRow, type Member } from '../schema';
 
 /** A clip as its owner sees it. */
@@ -23,17 +24,22 @@ export function toClip(
   };
 }
 
-export async function newestLoungeClip(
-  scope: Scope,
-  member: Member
-): Promise<ClipRow | undefined> {
-  const [clip] = await scope.db
+const newestOfOwner = prepared(db =>
+  db
     .select()
     .from(clips)
-    .where(and(eq(clips.ownerId, member.id), eq(clips.kind, 'lounge')))
+    .where(
+      and(eq(clips.ownerId, sql.placeholder('id')), eq(clips.kind, 'lounge'))
+    )
     .orderBy(desc(clips.createdAt))
-    .limit(1);
-  return clip;
+    .limit(1)
+);
+
+export async function newestLoungeClip(
+  scope: Scope,
+  { id }: Member
+): Promise<ClipRow | undefined> {
+  return (await newestOfOwner(scope.db).execute({ id }))[0];
 }
 
 /** A Like needs a Lounge clip, live or under review: else no one could Like back. */

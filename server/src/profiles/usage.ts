@@ -1,11 +1,21 @@
-import { remaining, tierOf, type Limits, type Tier } from '@lvm/core';
+import { DAY_MS, remaining, tierOf, type Limits, type Tier } from '@lvm/core';
 import { dayEnd } from '@lvm/core/days';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { after } from '../platform/clock';
 import { only } from '../platform/database';
-import type { Scope, Tx } from '../platform/platform';
+import {
+  scopeOf,
+  type Platform,
+  type Scope,
+  type Tx,
+} from '../platform/platform';
 import { prepared } from '../platform/prepared';
+import { prune } from '../platform/prune';
 import { Refusal } from '../platform/refusal';
 import { dailyUsage, knockCounts, type Member } from '../schema';
+
+/** Only the running day's counts are ever read. */
+const KEPT_MS = 30 * DAY_MS;
 
 interface Used {
   loungeViews: number;
@@ -95,22 +105,20 @@ export async function spendLike(tx: Tx, member: Member): Promise<Limits> {
   return toLimits(tier, day, used);
 }
 
+const knocksSentOn = prepared(db =>
+  db
+    .select()
+    .from(knockCounts)
+    .where(and(eq(knockCounts.userId, USER_ID), eq(knockCounts.day, DAY)))
+);
+
 /** A look-up of the Knocks that `member` may still send today, by Spark id. */
 export async function knocksLeftIn(
   scope: Scope,
-  member: Member,
-  sparkIds: string[]
+  member: Member
 ): Promise<(sparkId: string) => number> {
-  const rows = await scope.db
-    .select()
-    .from(knockCounts)
-    .where(
-      and(
-        eq(knockCounts.userId, member.id),
-        eq(knockCounts.day, dayEnd(member, scope.now)),
-        inArray(knockCounts.sparkId, sparkIds)
-      )
-    );
+  const today = { userId: member.id, day: dayEnd(member, scope.now) };
+  const rows = await knocksSentOn(scope.db).execute(today);
   const sent = new Map(rows.map(row => [row.sparkId, row.count]));
   const { knocksPerSpark } = tierOf(member.plusUntil, scope.now);
   return sparkId => remaining(knocksPerSpark, sent.get(sparkId) ?? 0);
@@ -154,4 +162,11 @@ export async function returnKnock(
         eq(knockCounts.sparkId, sparkId)
       )
     );
+}
+
+export async function forgetOldDays(platform: Platform): Promise<void> {
+  const { db, now } = scopeOf(platform);
+  for (const { day } of [dailyUsage, knockCounts]) {
+    await prune(db, day, after(now, -KEPT_MS));
+  }
 }

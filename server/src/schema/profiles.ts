@@ -79,7 +79,10 @@ export const dailyUsage = pgTable(
     loungeViews: integer().notNull().default(0),
     likesUsed: integer().notNull().default(0),
   },
-  table => [primaryKey({ columns: [table.userId, table.day] })]
+  table => [
+    primaryKey({ columns: [table.userId, table.day] }),
+    index().on(table.day),
+  ]
 );
 
 export const knockCounts = pgTable(
@@ -90,5 +93,8 @@ export const knockCounts = pgTable(
     sparkId: uuid().notNull(),
     count: integer().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.day, table.sparkId] })]
+  table => [
+    primaryKey({ columns: [table.userId, table.day, table.sparkId] }),
+    index().on(table.day),
+  ]
 );

@@ -32,13 +32,16 @@ export function sparkOf(memberId: MemberRef): SQL | undefined {
   return or(eq(sparks.userAId, memberId), eq(sparks.userBId, memberId));
 }
 
-/** SQL: an active Spark of the member, with someone whom they may see. */
+/**
+ * SQL: an active Spark of the member, with someone whom they may see.
+ * It offers no index, which keeps the planner on the key that the query names.
+ */
 export function openTo(
   memberId: MemberRef,
   now: Date | SQLWrapper
 ): SQL | undefined {
   return and(
-    sparkOf(memberId),
+    sql`${memberId} = any(array[${sparks.userAId}, ${sparks.userBId}])`,
     eq(sparks.status, 'active'),
     visibleTo(memberId, otherThan(memberId), now)
   );

@@ -1,6 +1,7 @@
 import type { Person, Spark, SparkPage } from '@lvm/core';
-import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Scope } from '../platform/platform';
+import { among, prepared } from '../platform/prepared';
 import { found } from '../platform/refusal';
 import { toPerson } from '../profiles/people';
 import { knocksLeftIn } from '../profiles/usage';
@@ -30,6 +31,26 @@ export function toSpark(
 
 const NEWEST_FIRST = [desc(sparks.lastActivityAt), desc(sparks.id)];
 
+const VIEWER_ID = sql.placeholder('viewerId');
+
+const openSparks = prepared(db => {
+  const newestMessage = db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(eq(messages.sparkId, sparks.id), isNull(messages.removedAt)))
+    .orderBy(desc(messages.position))
+    .limit(1);
+  return db
+    .select()
+    .from(sparks)
+    .innerJoin(users, eq(users.id, otherThan(VIEWER_ID)))
+    .leftJoin(messages, eq(messages.id, newestMessage))
+    .where(
+      and(among(sparks.id, 'ids'), openTo(VIEWER_ID, sql.placeholder('now')))
+    )
+    .orderBy(...NEWEST_FIRST);
+});
+
 /** Those of these Sparks that are open to the viewer, by last activity. */
 export async function readSparks(
   scope: Scope,
@@ -37,20 +58,10 @@ export async function readSparks(
   ids: string[]
 ): Promise<Spark[]> {
   if (ids.length === 0) return [];
-  const newestMessage = scope.db
-    .select({ id: messages.id })
-    .from(messages)
-    .where(and(eq(messages.sparkId, sparks.id), isNull(messages.removedAt)))
-    .orderBy(desc(messages.position))
-    .limit(1);
-  const rows = await scope.db
-    .select()
-    .from(sparks)
-    .innerJoin(users, eq(users.id, otherThan(viewer.id)))
-    .leftJoin(messages, eq(messages.id, newestMessage))
-    .where(and(inArray(sparks.id, ids), openTo(viewer.id, scope.now)))
-    .orderBy(...NEWEST_FIRST);
-  const knocksLeft = await knocksLeftIn(scope, viewer, ids);
+  const [rows, knocksLeft] = await Promise.all([
+    openSparks(scope.db).execute({ ids, viewerId: viewer.id, now: scope.now }),
+    knocksLeftIn(scope, viewer),
+  ]);
   return rows.map(({ sparks: spark, users: other, messages: last }) => ({
     ...toSpark(
       spark,

@@ -13,26 +13,30 @@ export function unreadKey(
   return spark.userAId === readerId ? 'unreadA' : 'unreadB';
 }
 
-export async function totalUnread(
-  scope: Scope,
-  readerId: string
-): Promise<number> {
-  const unread = sql`case when ${sparks.userAId} = ${readerId}
+const SPARK_ID = sql.placeholder('sparkId');
+const READER_ID = sql.placeholder('readerId');
+
+const sumUnread = prepared(db => {
+  const unread = sql`case when ${sparks.userAId} = ${READER_ID}
     then ${sparks.unreadA} else ${sparks.unreadB} end`;
-  const rows = await scope.db
+  return db
     .select({ total: sql`coalesce(sum(${unread}), 0)`.mapWith(Number) })
     .from(sparks)
     .where(
       and(
-        sql`((${sparks.userAId} = ${readerId} and ${sparks.unreadA} > 0)
-          or (${sparks.userBId} = ${readerId} and ${sparks.unreadB} > 0))`,
-        openTo(readerId, scope.now)
+        sql`((${sparks.userAId} = ${READER_ID} and ${sparks.unreadA} > 0)
+          or (${sparks.userBId} = ${READER_ID} and ${sparks.unreadB} > 0))`,
+        openTo(READER_ID, sql.placeholder('now'))
       )
     );
-  return only(rows).total;
-}
+});
 
-const SPARK_ID = sql.placeholder('sparkId');
+export async function totalUnread(
+  { db, now }: Scope,
+  readerId: string
+): Promise<number> {
+  return only(await sumUnread(db).execute({ readerId, now })).total;
+}
 
 const countReceived = prepared(db =>
   db
@@ -42,7 +46,7 @@ const countReceived = prepared(db =>
       and(
         eq(messages.sparkId, SPARK_ID),
         gt(messages.position, sql.placeholder('position')),
-        ne(messages.senderId, sql.placeholder('readerId')),
+        ne(messages.senderId, READER_ID),
         isNull(messages.removedAt)
       )
     )

@@ -13,7 +13,7 @@ import {
   sparkedWith,
 } from '../../../testing/sparks';
 import { serverForSuite } from '../../../testing/suite';
-import { blocks, requests } from '../../schema';
+import { blocks, dailyUsage, requests } from '../../schema';
 
 const server = serverForSuite();
 const ids = (...members) => members.map(member => member.id).sort();
@@ -71,8 +71,9 @@ describe('a solo Like', () => {
 
     await server.advance(29 * DAY_MS);
     expect(await codeOf(ana.post('/v1/likes', call))).toBe('OK');
-    await server.advance(2 * DAY_MS);
+    await server.advance(3 * DAY_MS);
     expect(await remembered()).toBe(0);
+    expect(await server.db.$count(dailyUsage)).toBe(0);
     expect(await codeOf(ana.post('/v1/likes', call))).toBe('NOT_FOUND');
     await handOut(server, ana, bo);
     await ana.post('/v1/likes', call);
