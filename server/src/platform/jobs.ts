@@ -15,8 +15,6 @@ export interface Job<Data extends object> {
   data?: Data;
 }
 
-export type JobHandler<Data> = (data: Data, lastTry: boolean) => Promise<void>;
-
 const MAINTENANCE_SEC = 15;
 /** A job's data names members, so even a failed one is not kept for long. */
 const KEEP_FAILED_SEC = 3600;
@@ -56,16 +54,14 @@ export class Jobs {
   /** Declares the job and, on a node that runs jobs, starts its workers. */
   async handle<Data extends object>(
     job: Job<Data>,
-    handler: JobHandler<Data>
+    handler: (data: Data) => Promise<void>
   ): Promise<void> {
     await this.#createQueue(job.name);
     if (!this.runsJobs) return;
-    const run = async (
-      batch: PgBoss.JobWithMetadata<Data>[]
-    ): Promise<void> => {
+    const run = async (batch: PgBoss.Job<Data>[]): Promise<void> => {
       try {
-        for (const { id, data, retryCount } of batch) {
-          await handler(data, retryCount >= job.retries);
+        for (const { id, data } of batch) {
+          await handler(data);
           await this.#boss.deleteJob(job.name, id);
         }
       } catch (err) {
@@ -77,7 +73,7 @@ export class Jobs {
       }
     };
     const ids = Array.from({ length: job.workers }, () =>
-      this.#boss.work<Data>(job.name, { includeMetadata: true }, run)
+      this.#boss.work<Data>(job.name, run)
     );
     this.#workerIds.set(job.name, await Promise.all(ids));
   }

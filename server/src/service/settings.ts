@@ -11,7 +11,7 @@ const REQUIRED: Partial<Record<Setting, string>> = {
   DATABASE_URL: 'the address of PostgreSQL',
   REDIS_URL: 'the address of Redis or Valkey',
   TRUST_PROXY: 'the addresses of the proxies in front of this node, or "none"',
-  RELAY_PUBLIC_ADDRESS: 'the IP address at which members reach live video',
+  RELAY_PUBLIC_ADDRESS: 'the address at which members reach live video',
   FIRST_MODERATOR: 'the email address or phone number of the first moderator',
   OPERATOR_NAME: 'who runs this service, for the terms',
   OPERATOR_CONTACT: 'where members reach you',

@@ -153,6 +153,36 @@ describe.skipIf(!hasProductionEngines)('two production nodes', () => {
     expect(await boHears.next('message:new')).toEqual(sent);
   }, 120_000);
 
+  it('keeps one Knock quota and one room for both nodes', async () => {
+    const drafts = await Promise.all(
+      [front, worker].map(async node => {
+        const clip = await ann
+          .on(node)
+          .post('/v1/clips?kind=knock', readFileSync(RECORDING));
+        return [node, { id: randomUUID(), clipId: clip.id }];
+      })
+    );
+    const sockets = await Promise.all([ann.connect(), bo.connect()]);
+    const codes = await Promise.all(
+      drafts.map(([node, draft]) =>
+        codeOf(ann.on(node).post(`/v1/sparks/${sparkId}/knocks`, draft))
+      )
+    );
+    expect(codes.toSorted()).toEqual(['KNOCK_LIMIT', 'OK']);
+
+    const knock = await until(
+      async () => (await bo.get('/v1/knocks')).knocks[0],
+      50_000,
+      250
+    );
+    const { id: roomId } = await bo.post(`/v1/knocks/${knock.id}/accept`);
+    await Promise.all(sockets.map(one => one.send('room:join', { roomId })));
+    const bothPresent = ({ members }) =>
+      members.filter(seat => seat.state === 'present').length === 2;
+    await Promise.all(sockets.map(one => one.next('room:update', bothPresent)));
+    await Promise.all(sockets.map(one => one.send('room:leave', { roomId })));
+  }, 120_000);
+
   it('closes a socket on one node when its session ends on the other', async () => {
     const cy = await cluster.signUp(front);
     const dropped = dropOf(await cy.connect());
