@@ -104,25 +104,86 @@ test('offline, saved clips play, a reported one never does, and a Like waits', a
   await expect.poll(() => viewsLeft(viewer)).toBe(56);
 });
 
-test('a start with no server plays saved clips, less anyone blocked since', async ({
+test('a cold start with no network plays saved clips, less anyone blocked since', async ({
   server,
   openAs,
 }) => {
   await seedAuthors(server, 3);
   const viewer = await server.signUp();
   const [, blocked, kept] = await lineup(viewer);
-  const page = await openAs(viewer);
-  await untilPlaying(page);
-  await button(page, /^Pause/).click();
-  await expect.poll(() => shelved(page)).toHaveLength(2);
+  const first = await openAs(viewer, '/', { serviceWorkers: 'allow' });
+  await untilPlaying(first);
+  await button(first, /^Pause/).click();
+  await expect.poll(() => shelved(first)).toHaveLength(2);
   await viewer.post('/v1/blocks', { userId: blocked.author.id });
-  await expect.poll(() => shelved(page)).toEqual([kept.clipId]);
+  await expect.poll(() => shelved(first)).toEqual([kept.clipId]);
+  await first.waitForFunction(() => navigator.serviceWorker.controller);
 
-  // A browser needs the server for the app itself, which a phone has installed.
-  await page.route(/\/(v1|media|health)\b/, route => route.abort());
-  await page.routeWebSocket(/socket\.io/, socket => socket.close());
-  await page.reload();
+  const context = first.context();
+  await goOffline(first);
+  const devtools = await context.newCDPSession(first);
+  await devtools.send('Network.clearBrowserCache');
+  await first.close();
+  const page = await context.newPage();
+  await page.goto('/');
   await expect(page.getByText("You're offline")).toBeVisible();
   await expect(author(page)).toHaveText(kept.author.displayName);
   await untilPlaying(page);
+  const [worker] = context.serviceWorkers();
+  await expect(worker.evaluate(() => fetch('/health'))).rejects.toThrow(
+    'Failed to fetch'
+  );
+
+  const stored = await page.evaluate(async () => {
+    const names = (await caches.keys()).filter(name => name !== 'lounge');
+    const lists = names.map(async name => (await caches.open(name)).keys());
+    return (await Promise.all(lists)).flat().map(key => key.url);
+  });
+  expect(stored.filter(url => !/\.(html|js|ttf)\b/.test(url))).toEqual([]);
+
+  // With a server again, its build wins over the stored one, and its fault does not.
+  await goOnline(page);
+  await context.route('/', route => route.fulfill({ status: 502 }));
+  await page.goto('/');
+  await expect(button(page, 'Settings')).toBeVisible();
+  await context.route('/', route =>
+    route.fulfill({ contentType: 'text/html', body: 'The next build' })
+  );
+  await page.goto('/');
+  await expect(page.getByText('The next build')).toBeVisible();
+});
+
+test('with reduced motion the ring steps, and the next clip comes with no slide', async ({
+  server,
+  openAs,
+}) => {
+  await seedAuthors(server, 2);
+  const viewer = await server.signUp();
+  const [, next] = await lineup(viewer);
+  const page = await openAs(viewer, 'about:blank', { reducedMotion: 'reduce' });
+  await page.addInitScript(() => {
+    const seen = (window.seen = { steps: new Set(), tops: new Set() });
+    (function look() {
+      const arc = document.querySelector(
+        '[data-testid=moment-ring] circle[stroke-dashoffset]'
+      );
+      const drawn = name => parseFloat(arc.getAttribute(`stroke-dash${name}`));
+      if (arc)
+        seen.steps.add(+((10 * drawn('offset')) / drawn('array')).toFixed(2));
+      const slide = document.querySelector('[data-testid=moment]');
+      if (slide) seen.tops.add(slide.getBoundingClientRect().top / innerHeight);
+      requestAnimationFrame(look);
+    })();
+  });
+  await page.goto('/');
+  await page.waitForFunction(() => window.seen.steps.size > 1);
+  await button(page, 'Skip').click();
+  await expect(author(page)).toHaveText(next.author.displayName);
+  await expect(page.getByTestId('moment')).toBeInViewport({ ratio: 0.99 });
+  await untilPlaying(page);
+
+  const seen = await page.evaluate(() =>
+    Object.values(window.seen).flatMap(values => [...values])
+  );
+  expect(seen.filter(value => !Number.isInteger(value))).toEqual([]);
 });

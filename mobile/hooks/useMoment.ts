@@ -5,15 +5,14 @@ import { lounge } from '../store/loungeState';
 import { Stopwatch } from '../utils/stopwatch';
 import { useLimits } from './useMe';
 import type { MomentTiming } from './useMomentClock';
+import type { PlayerEvents } from './useMomentPlayer';
 
 /** How the deck's players are to behave, and what they tell of it. */
 export interface DeckControl {
   playing: boolean;
   muted: boolean;
   watch: Stopwatch;
-  onMoving(clipId: string, moving: boolean): void;
-  onRefused(): void;
-  onFailed(clipId: string): void;
+  events: PlayerEvents;
 }
 
 export interface MomentControl {
@@ -56,12 +55,16 @@ export function useMoment(clipId: string, allowed: boolean): MomentControl {
       playing,
       muted,
       watch,
-      onMoving(id, isMoving) {
-        if (isMoving) dispatch(startMoment(id));
-        setMovingId(last => (isMoving ? id : last === id ? null : last));
+      events: {
+        onMoving(id, isMoving) {
+          if (id === clipId) watch[isMoving ? 'start' : 'stop']();
+          if (isMoving) dispatch(startMoment(id));
+          setMovingId(last => (isMoving ? id : last === id ? null : last));
+        },
+        onRefused: () => (muted ? setPausedId(clipId) : setSoundHeld(true)),
+        onInterrupted: setPausedId,
+        onFailed: id => void dispatch(abandonClip(id)),
       },
-      onRefused: () => (muted ? setPausedId(clipId) : setSoundHeld(true)),
-      onFailed: id => void dispatch(abandonClip(id)),
     },
     timing: {
       watch,

@@ -40,10 +40,12 @@ export function useMomentClock({
   useEffect(() => {
     const lengthMs = seconds * SECOND_MS;
     const leftMs = (): number => Math.max(0, lengthMs - watch.elapsedMs);
-    left.set(leftMs() / lengthMs);
+    const wholeSeconds = (): number => Math.floor(watch.elapsedMs / SECOND_MS);
+    const step = (): void => left.set(1 - wholeSeconds() / seconds);
+    if (stepped) step();
+    else left.set(leftMs() / lengthMs);
     if (!running) return;
 
-    watch.start();
     if (!stepped) {
       left.set(
         withTiming(0, {
@@ -60,15 +62,13 @@ export function useMomentClock({
     };
     const tick = (): void => {
       if (leftMs() === 0) return end();
-      const whole = Math.floor(watch.elapsedMs / SECOND_MS);
-      setPassed({ watch, seconds: whole });
-      if (stepped) left.set(1 - whole / seconds);
+      setPassed({ watch, seconds: wholeSeconds() });
+      if (stepped) step();
       awaitNextSecond();
     };
     awaitNextSecond();
 
     return () => {
-      watch.stop();
       clearTimeout(timer);
       cancelAnimation(left);
     };

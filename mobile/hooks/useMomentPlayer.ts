@@ -1,111 +1,128 @@
 import { SECOND_MS } from '@lvm/core';
-import {
-  useVideoPlayer,
-  type VideoPlayer,
-  type VideoPlayerStatus,
-  type VideoView,
-} from 'expo-video';
+import { useVideoPlayer, type VideoPlayer, type VideoView } from 'expo-video';
 import {
   useEffect,
   useEffectEvent,
-  useLayoutEffect,
   useRef,
+  useState,
   type RefObject,
 } from 'react';
-import { freeDecoder, startPlaying } from '../services/playback';
+import { reuse } from '../services/playback';
+import type { PlayState, ReusedPlayer } from '../services/playback/types';
 
 /** A loop's seam looks like a stall this short. */
 const SEAM_MS = 150;
+const LONGEST_HALT_MS = SECOND_MS;
 const LONGEST_STALL_MS = 20 * SECOND_MS;
 
+export interface PlayerEvents {
+  onMoving(clipId: string, moving: boolean): void;
+  /** The browser will not play like this until the member taps. */
+  onRefused(): void;
+  /** The system stopped it: a call came, or the headphones were pulled out. */
+  onInterrupted(clipId: string): void;
+  onFailed(clipId: string): void;
+}
+
 export interface MomentPlayback {
-  uri: string;
+  clipId: string | undefined;
+  /** Undefined while the clip is not to be loaded. The first one given is kept. */
+  uri: string | undefined;
   playing: boolean;
   muted: boolean;
   /** Where to pick up, in seconds, for a moment that was left halfway. */
   resumeAt(): number;
-  onMoving(moving: boolean): void;
-  /** The browser will not play like this until the member taps. */
-  onRefused(): void;
-  onFailed(): void;
+  events: PlayerEvents;
 }
 
 export interface MomentPlayer {
   player: VideoPlayer;
   viewRef: RefObject<VideoView | null>;
+  /** False while its view may still hold the last clip's picture. */
+  showing: boolean;
 }
 
-function seek(player: VideoPlayer, seconds: number): void {
-  if (seconds > 0) player.currentTime = seconds;
+interface Loaded {
+  clipId: string;
+  uri: string;
+  /** Undefined until the player has taken the clip. */
+  state?: PlayState | 'halted';
+  showing?: boolean;
 }
 
-/** One looping player, which lives as long as its component. */
+/** One looping player of the pool, which lives as long as its component. */
 export function useMomentPlayer(playback: MomentPlayback): MomentPlayer {
-  const { uri, playing, muted } = playback;
+  const { playing, muted, events } = playback;
   const viewRef = useRef<VideoView>(null);
-  const player = useVideoPlayer(uri, created => {
+  const reused = useRef<ReusedPlayer>(null);
+  const player = useVideoPlayer(null, created => {
     created.loop = true;
   });
-  const resumeAt = useEffectEvent(playback.resumeAt);
-  const moved = useEffectEvent(playback.onMoving);
-  const refused = useEffectEvent(playback.onRefused);
-  const failed = useEffectEvent(playback.onFailed);
 
-  useLayoutEffect(() => {
-    const view = viewRef.current;
-    return () => void (view && freeDecoder(view));
-  }, []);
+  const [loaded, setLoaded] = useState<Loaded | null>(null);
+  if (loaded && loaded.clipId !== playback.clipId) setLoaded(null);
+  if (!loaded && playback.clipId && playback.uri) {
+    setLoaded({ clipId: playback.clipId, uri: playback.uri });
+  }
+  const { clipId, uri, state, showing = false } = loaded ?? {};
+  const started = playing && state !== undefined;
+
+  const resumeAt = useEffectEvent(playback.resumeAt);
+  const moved = useEffectEvent(events.onMoving);
+  const refused = useEffectEvent(events.onRefused);
+  const interrupted = useEffectEvent(events.onInterrupted);
+  const failed = useEffectEvent(events.onFailed);
+  const heard = useEffectEvent((of: string | undefined, next: PlayState) =>
+    setLoaded(last => {
+      if (!last || last.clipId !== of || last.state === next) return last;
+      const halted = playing && last.state === 'moving' && next === 'ready';
+      return {
+        ...last,
+        state: halted ? 'halted' : next,
+        showing: last.showing || next === 'ready' || next === 'moving',
+      };
+    })
+  );
 
   useEffect(() => {
-    seek(player, resumeAt());
-    if (player.status === 'error') failed();
-    const errors = player.addListener('statusChange', ({ status }) => {
-      if (status === 'error') failed();
-    });
-    return () => errors.remove();
+    reused.current = reuse(player, () => viewRef.current);
   }, [player]);
 
   useEffect(() => {
-    if (!playing) return;
-    let status: VideoPlayerStatus = player.status;
-    let started = player.playing;
-    let timers: ReturnType<typeof setTimeout>[] = [];
-    const look = (): void => {
-      timers.forEach(clearTimeout);
-      if (started && status === 'readyToPlay') return moved(true);
-      timers = [setTimeout(() => moved(false), SEAM_MS)];
-      if (status === 'readyToPlay') return;
-      timers.push(setTimeout(() => failed(), LONGEST_STALL_MS));
-    };
-    const subscriptions = [
-      player.addListener('statusChange', event => {
-        status = event.status;
-        look();
-      }),
-      player.addListener('playingChange', event => {
-        started = event.isPlaying;
-        look();
-      }),
-    ];
-    look();
-    return () => {
-      subscriptions.forEach(subscription => subscription.remove());
-      timers.forEach(clearTimeout);
-      moved(false);
-    };
-  }, [player, playing]);
+    const cue = uri ? { uri, startSec: resumeAt() } : null;
+    return reused.current?.load(cue, next => heard(clipId, next));
+  }, [clipId, uri]);
 
   useEffect(() => {
-    const view = viewRef.current;
-    if (!playing || !view) return player.pause();
+    if (!started) return reused.current?.pause();
     let wanted = true;
-    void startPlaying({ player, view }, muted).then(allowed => {
+    void reused.current?.play(muted).then(allowed => {
       if (wanted && !allowed) refused();
     });
     return () => {
       wanted = false;
     };
-  }, [player, playing, muted]);
+  }, [started, muted]);
 
-  return { player, viewRef };
+  useEffect(() => {
+    if (clipId && state === 'failed') failed(clipId);
+  }, [clipId, state]);
+
+  useEffect(() => {
+    if (!playing || !clipId || state === 'failed') return;
+    if (state === 'moving') return moved(clipId, true);
+    const timers = [setTimeout(() => moved(clipId, false), SEAM_MS)];
+    if (state === 'halted') {
+      timers.push(setTimeout(() => interrupted(clipId), LONGEST_HALT_MS));
+    } else if (state !== 'ready') {
+      timers.push(setTimeout(() => failed(clipId), LONGEST_STALL_MS));
+    }
+    return () => timers.forEach(clearTimeout);
+  }, [playing, clipId, state]);
+
+  useEffect(() => {
+    if (playing && clipId) return () => moved(clipId, false);
+  }, [playing, clipId]);
+
+  return { player, viewRef, showing };
 }

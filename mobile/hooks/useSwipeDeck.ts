@@ -31,7 +31,7 @@ export interface SwipeDeck {
   /** The place that is on screen, between two turns while sliding. */
   position: SharedValue<number>;
   /** The moment that is sliding away. */
-  leaving: HeldMoment | null;
+  leaving: HeldMoment | undefined;
 }
 
 export function useSwipeDeck({
@@ -43,7 +43,7 @@ export function useSwipeDeck({
   const [deck, setDeck] = useState({
     front,
     turn: 0,
-    leaving: null as HeldMoment | null,
+    leaving: undefined as HeldMoment | undefined,
   });
   if (deck.front.clipId !== front.clipId) {
     setDeck({ front, turn: deck.turn + 1, leaving: deck.front });
@@ -63,7 +63,7 @@ export function useSwipeDeck({
   useEffect(() => {
     slideTo(turn);
     const timer = setTimeout(
-      () => setDeck(last => ({ ...last, leaving: null })),
+      () => setDeck(last => ({ ...last, leaving: undefined })),
       SLIDE_MS
     );
     return () => clearTimeout(timer);

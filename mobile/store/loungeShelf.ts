@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@lvm/core';
-import NetInfo from '@react-native-community/netinfo';
 import { clipShelf } from '../services/clipShelf';
+import { NetInfo } from '../services/netInfo';
 import { serverUrl } from '../services/server';
 import { selectOnline } from './connection';
 import { signedIn, signedOut } from './events';

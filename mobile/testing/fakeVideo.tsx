@@ -4,23 +4,37 @@ import { Component, useEffect, useState } from 'react';
 /** The players that have not been released. */
 export const players: FakePlayer[] = [];
 
-/** Like a native player: it moves only when asked to and ready, and throws once released. */
+/**
+ * Like a native player: it moves only when asked to and ready, keeps its last clip
+ * and status until a swap lands, and throws once released. A clip with `slow` in
+ * its address waits for `setStatus`, and one with `late` waits for `land`.
+ */
 class FakePlayer {
-  status = 'readyToPlay';
+  uri = null;
+  status = 'idle';
   playing = false;
   muted = false;
   loop = false;
   currentTime = 0;
+  /** The opacity of its view. */
+  opacity = 0;
+  land = () => {};
   private asked = false;
   private readonly events = new EventEmitter();
-
-  constructor(readonly uri: string) {
-    if (uri.includes('slow')) this.status = 'loading';
-  }
 
   addListener(name, listener) {
     this.events.on(name, listener);
     return { remove: () => this.events.off(name, listener) };
+  }
+
+  async replaceAsync(uri) {
+    this.ask(this.asked);
+    await (uri?.includes('late') && new Promise(land => (this.land = land)));
+    if (!players.includes(this)) return;
+    this.uri = uri;
+    this.currentTime = 0;
+    this.setStatus(uri ? 'loading' : 'idle');
+    if (uri && !uri.includes('slow')) this.setStatus('readyToPlay');
   }
 
   play() {
@@ -47,9 +61,9 @@ class FakePlayer {
   }
 }
 
-export function useVideoPlayer(uri, setUp) {
+export function useVideoPlayer(_source, setUp) {
   const [player] = useState(() => {
-    const made = new FakePlayer(uri);
+    const made = new FakePlayer();
     setUp(made);
     return made;
   });
@@ -60,8 +74,10 @@ export function useVideoPlayer(uri, setUp) {
   return player;
 }
 
-export class VideoView extends Component {
+export class VideoView extends Component<any> {
   render() {
+    const { player, style } = this.props;
+    player.opacity = Object.assign({}, ...style).opacity;
     return null;
   }
 }

@@ -29,6 +29,8 @@ async function read(cache: Cache, clipId: string): Promise<ClipFiles | null> {
 
 export const clipShelf: ClipShelf = {
   async open() {
+    // Saved clips are of use only if the app itself opens with no network.
+    navigator.serviceWorker?.register('/sw.js').catch(() => {});
     const cache = await caches.open(SHELF);
     const keys = await cache.keys();
     const whole: Record<string, ClipFiles> = {};

@@ -6,7 +6,8 @@ import { useSwipeDeck } from '../../../hooks/useSwipeDeck';
 import type { HeldMoment } from '../../../store/loungeState';
 import { MomentSlide } from './MomentSlide';
 
-const PLAYERS = 3;
+const SLIDES = [0, 1, 2];
+const PLAYERS = SLIDES.length;
 
 interface MomentDeckProps {
   front: HeldMoment;
@@ -17,7 +18,7 @@ interface MomentDeckProps {
   control: MomentControl;
 }
 
-/** The moment on screen and the next two, ready below it. */
+/** The moment on screen and the next two, ready below it, on three slides that keep their players. */
 export function MomentDeck({
   front,
   following,
@@ -32,11 +33,12 @@ export function MomentDeck({
     onSwipe: control.skip,
     onTap: control.tap,
   });
-  const coming = [front, ...following].slice(0, PLAYERS);
-  const gone =
-    leaving && coming.every(moment => moment.clipId !== leaving.clipId)
-      ? [leaving]
-      : [];
+  const reel = [front, ...following];
+  // The slide that has gone off the top comes round to the bottom.
+  const first = leaving ? turn - 1 : turn;
+  const places = SLIDES.map(
+    slide => first + ((slide - (first % PLAYERS) + PLAYERS) % PLAYERS)
+  );
 
   return (
     <GestureDetector gesture={gesture}>
@@ -47,15 +49,15 @@ export function MomentDeck({
           setHeight(last => layout.height || last)
         }
       >
-        {[...gone, ...coming].map((moment, index) => (
+        {places.map((place, slide) => (
           <MomentSlide
-            key={moment.clipId}
-            moment={moment}
-            place={turn + index - gone.length}
+            key={slide}
+            moment={place < turn ? leaving : reel[place - turn]}
+            place={place}
             position={position}
             height={height}
-            inFront={moment === front}
-            mayHoldPlayer={visible && index < PLAYERS}
+            inFront={place === turn}
+            mayHoldPlayer={visible}
             clearance={clearance}
             control={control.deck}
           />

@@ -1,6 +1,5 @@
 import { SECOND_MS } from '@lvm/core';
-import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -12,10 +11,11 @@ import { useAppSelector } from '../../../store/hooks';
 import type { HeldMoment } from '../../../store/loungeState';
 import { Scrim } from '../Scrim';
 import { MomentCaption } from './MomentCaption';
+import { MomentPoster } from './MomentPoster';
 import { MomentVideo } from './MomentVideo';
 
 interface MomentSlideProps {
-  moment: HeldMoment;
+  moment: HeldMoment | undefined;
   /** Its place in the deck, and the place that is on screen. */
   place: number;
   position: SharedValue<number>;
@@ -27,6 +27,7 @@ interface MomentSlideProps {
   control: DeckControl;
 }
 
+/** One of the deck's slides, which shows one moment after another. */
 export function MomentSlide({
   moment,
   place,
@@ -37,12 +38,11 @@ export function MomentSlide({
   clearance,
   control,
 }: MomentSlideProps): ReactElement {
-  const { clipId } = moment;
-  const files = useAppSelector(state => state.lounge.shelved[clipId]);
-  const [poster] = useState(files?.posterUrl ?? serverUrl(moment.posterUrl));
+  const files = useAppSelector(
+    state => moment && state.lounge.shelved[moment.clipId]
+  );
   // A clip that is still downloading streams only if its turn comes first.
-  const [loadable, setLoadable] = useState(false);
-  if (!loadable && (inFront || files !== undefined)) setLoadable(true);
+  const streams = moment && (inFront || files === null);
 
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateY: (place - position.get()) * height }],
@@ -55,31 +55,33 @@ export function MomentSlide({
       style={[styles.slide, slide]}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Image
-          source={poster}
-          accessibilityLabel=''
-          cachePolicy='none'
-          loading='eager'
-          style={StyleSheet.absoluteFill}
-        />
-        {loadable && mayHoldPlayer && (
+        {moment && (
+          <MomentPoster
+            key={moment.clipId}
+            uri={files?.posterUrl ?? serverUrl(moment.posterUrl)}
+          />
+        )}
+        {mayHoldPlayer && (
           <MomentVideo
-            uri={files?.videoUrl ?? serverUrl(moment.videoUrl)}
+            clipId={moment?.clipId}
+            uri={
+              streams && !files ? serverUrl(moment.videoUrl) : files?.videoUrl
+            }
             playing={inFront && control.playing}
             muted={control.muted}
             resumeAt={() =>
-              inFront
+              inFront && moment
                 ? (control.watch.elapsedMs / SECOND_MS) % moment.durationSec
                 : 0
             }
-            onMoving={moving => control.onMoving(clipId, moving)}
-            onRefused={control.onRefused}
-            onFailed={() => control.onFailed(clipId)}
+            events={control.events}
           />
         )}
       </View>
       <Scrim edge='bottom' height={clearance + 240} />
-      <MomentCaption moment={moment} style={{ marginBottom: clearance }} />
+      {moment && (
+        <MomentCaption moment={moment} style={{ marginBottom: clearance }} />
+      )}
     </Animated.View>
   );
 }

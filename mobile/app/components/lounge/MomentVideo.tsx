@@ -1,16 +1,18 @@
 import { VideoView } from 'expo-video';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   useMomentPlayer,
   type MomentPlayback,
 } from '../../../hooks/useMomentPlayer';
 
-/** Clear until its first frame, so that the poster behind it shows. */
+/**
+ * A player and its view, which stay together: Android moves a player to another
+ * view only by rebuilding its surface. Clear until it has its clip's picture, so
+ * that the poster behind it shows.
+ */
 export function MomentVideo(playback: MomentPlayback): ReactElement {
-  // A download that finishes later must not restart the player.
-  const [uri] = useState(playback.uri);
-  const { player, viewRef } = useMomentPlayer({ ...playback, uri });
+  const { player, viewRef, showing } = useMomentPlayer(playback);
   return (
     <VideoView
       ref={viewRef}
@@ -21,7 +23,7 @@ export function MomentVideo(playback: MomentPlayback): ReactElement {
       playsInline
       // Android's default surface neither slides nor lets the poster show through.
       surfaceType='textureView'
-      style={styles.video}
+      style={[styles.video, { opacity: showing ? 1 : 0 }]}
     />
   );
 }

@@ -7,12 +7,19 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import { useReducedMotion } from 'react-native-reanimated';
 import { forgetSession } from '../../../store/sessionActions';
 import { aMe, aPerson, renderScreen, settle } from '../../../testing';
 import { players } from '../../../testing/fakeVideo';
+import { ProgressRing } from '../../components/ProgressRing';
 import { LoungeScreen } from '../LoungeScreen';
 
 jest.mock('expo-video', () => jest.requireActual('../../../testing/fakeVideo'));
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
 
 function moments(count, prefix = 'clip') {
   return Array.from({ length: count }, (_, n) => ({
@@ -83,6 +90,8 @@ beforeEach(() => {
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
   onNetwork('wifi');
+  // Drawing the ring frame by frame is slow here, so one test alone does.
+  useReducedMotion.mockReturnValue(true);
 });
 afterEach(() => jest.restoreAllMocks());
 
@@ -117,6 +126,34 @@ describe('a moment', () => {
     expect(screen.getByLabelText('Pause, 10 seconds left')).toBeTruthy();
   });
 
+  it.each([
+    ['sweeps', false, 0.85],
+    ['steps, with reduced motion,', true, 0.9],
+  ])(
+    'has a ring that %s and stands still in a pause',
+    async (_, reduced, left) => {
+      useReducedMotion.mockReturnValue(reduced);
+      await openLounge(moments(1, 'slow'));
+      const { progress } = screen.UNSAFE_getByType(ProgressRing).props;
+      act(() => players[0].setStatus('readyToPlay'));
+      await pass(1500);
+      expect(progress.get()).toBeCloseTo(left, 2);
+      fireEvent.press(screen.getByLabelText('Pause, 9 seconds left'));
+      await pass(2000);
+      expect(progress.get()).toBeCloseTo(left, 2);
+    }
+  );
+
+  it('shows as paused when the system stops its player, and plays on at a tap', async () => {
+    await openLounge(moments(2));
+    act(() => players[0].pause());
+    await settle(200);
+    await pass(1000);
+    fireEvent.press(screen.getByLabelText('Play, 10 seconds left'));
+    await settle();
+    expect(playing()).toEqual([players[0]]);
+  });
+
   it('ends on a swipe or a flick up, and not on a nudge or a pull down', async () => {
     await openLounge(moments(4));
     await swipe(-30);
@@ -141,17 +178,50 @@ describe('a moment', () => {
 });
 
 describe('the players', () => {
-  it('are three, of which one plays, however fast the swipes', async () => {
-    const { viewed } = await openLounge(moments(30));
+  it('are the same three, of which one plays, however fast the swipes', async () => {
+    const { viewed } = await openLounge(moments(11));
+    const pool = [...players];
     for (let turn = 1; turn <= 10; turn += 1) {
       fireEvent.press(screen.getByLabelText('Skip'));
       await settle(100);
       expect(players).toHaveLength(3);
-      expect(playing().map(player => player.uri)).toEqual([
-        new File(shelf(), `clip${turn}`, 'video.mp4').uri,
-      ]);
+      expect(playing()).toEqual([pool[turn % 3]]);
+      expect(playing()[0].uri).toBe(
+        new File(shelf(), `clip${turn}`, 'video.mp4').uri
+      );
     }
     expect(viewed).toEqual(moments(11).map(moment => moment.clipId));
+  });
+
+  async function skip(times) {
+    for (let turn = 0; turn < times; turn += 1) {
+      fireEvent.press(screen.getByLabelText('Skip'));
+      await settle();
+    }
+  }
+
+  it("neither show, play nor count a clip on the last one's say", async () => {
+    const { viewed } = await openLounge([...moments(3), ...moments(1, 'late')]);
+    const [reused] = players;
+    await skip(3);
+    act(() => reused.setStatus('error'));
+    act(() => reused.setStatus('readyToPlay'));
+    await settle(100);
+    expect(reused).toMatchObject({ opacity: 0, playing: false });
+    expect(viewed).not.toContain('late0');
+
+    await act(async () => reused.land());
+    await settle(100);
+    expect(reused).toMatchObject({ opacity: 1, playing: true });
+    expect(viewed).toContain('late0');
+  });
+
+  it('keep their clip when an older load lands on top of it', async () => {
+    await openLounge([...moments(1, 'late'), ...moments(3)]);
+    const [reused] = players;
+    await skip(3);
+    await act(async () => reused.land());
+    expect(playing()[0].uri).toMatch(/clip2/);
   });
 
   it('are released on another screen, and the moment picks up where it was', async () => {
