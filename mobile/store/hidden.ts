@@ -6,6 +6,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { api } from '../services/api/base';
+import { newId } from '../utils/newId';
 import { accountReducer } from './accountReducer';
 import { serverEvent, signedOut } from './events';
 import { listen, listenFor } from './listen';
@@ -13,6 +14,7 @@ import {
   avoidedBy,
   delivered,
   enqueue,
+  refusedOf,
   selectOutbox,
   type Outgoing,
 } from './outbox';
@@ -57,6 +59,13 @@ listenFor<Outgoing>(isAnyOf(enqueue, delivered), (item, { dispatch }) => {
   const id = avoidedBy(item);
   if (id) dispatch(personHidden(id));
 });
+
+// The member was promised a block, even if the report itself is turned down.
+listenFor(refusedOf('report'), ({ body }, { dispatch }) =>
+  dispatch(
+    enqueue({ kind: 'block', body: { id: newId(), userId: body.targetUserId } })
+  )
+);
 
 listen({
   actionCreator: personHidden,

@@ -63,6 +63,11 @@ listenFor(serverEvent('team:liked'), ({ by, people }, { dispatch }) => {
   dispatch(showToast(t('teams.news.liked', values)));
 });
 
+listenFor(serverEvent('team:knocked'), ({ by, to }, { dispatch }) => {
+  const values = { name: by.displayName, to: to.displayName };
+  dispatch(showToast(t('teams.news.knocked', values)));
+});
+
 listen({
   matcher: isAnyOf(
     serverEvent('team:liked'),

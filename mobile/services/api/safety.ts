@@ -17,7 +17,7 @@ export interface ListPage<Row> {
 
 const leaveToCaller = (): void => {};
 
-export const safetyApi = api.injectEndpoints({
+const safetyApi = api.injectEndpoints({
   endpoints: build => {
     /** A paged list, which the server answers under the name `field`. */
     // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the toolkit infers the endpoint

@@ -1,7 +1,7 @@
 import type { Team, TeamDeed } from '@lvm/core';
 import { api } from './base';
 
-export const teamsApi = api.injectEndpoints({
+const teamsApi = api.injectEndpoints({
   endpoints: build => ({
     teams: build.query<{ teams: Team[] }, void>({
       query: () => '/v1/teams',

@@ -146,6 +146,18 @@ test('drops a refused item, says why, and goes on', async () => {
   expect(statuses(app)).toEqual([]);
 });
 
+test('a refused report still blocks', async () => {
+  const refusal = { code: 'NOT_FOUND', message: '' };
+  const app = await startApp({
+    routes: { ...routes, 'POST /v1/reports': refusal },
+  });
+  await queue(app, report('rude'));
+  expect(posts(app).at(-1)).toMatchObject({
+    path: '/v1/blocks',
+    body: { userId: 'rude' },
+  });
+});
+
 test('waits out a rate limit without holding up other kinds', async () => {
   const retryAt = new Date(Date.now() + 60_000).toISOString();
   const app = await startApp({
