@@ -72,6 +72,23 @@ test('iOS explains each thing it asks for in our own words', () => {
   });
 });
 
+test('plain HTTP is for the local network on iOS, and for debug builds on Android', () => {
+  const plist = read(`${IOS}/Info.plist`);
+  expect(plist).toMatch(/NSAllowsLocalNetworking<\/key>\s*<true/);
+  expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
+  const allows = build =>
+    read(`android/app/src/${build}/AndroidManifest.xml`).includes(
+      'usesCleartextTraffic="true"'
+    );
+  expect([allows('debug'), allows('main')]).toEqual([true, false]);
+});
+
+test('Android does not mirror the English screens on a right-to-left phone', () => {
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+    /supportsRTL"[^>]*>false</
+  );
+});
+
 test('both open deep links', () => {
   expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
     '<data android:scheme="livevideomeeting"/>'
