@@ -1,12 +1,13 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { sign } from '../platform/digest';
 import type { Tx } from '../platform/platform';
-import { prepared } from '../platform/prepared';
+import { among, prepared } from '../platform/prepared';
 import { likes, shownLikes } from '../schema';
 import {
   finder,
   NEW_TODAY,
   noRow,
+  notLiked,
   VIEWER,
   type Candidate,
   type Visit,
@@ -16,7 +17,7 @@ import { weightedShuffle } from './lottery';
 const ONE_IN = 5;
 /** Bounds the work for a member whom thousands have Liked. */
 const LIKES_READ = 1000;
-const LIKES_WEIGHED = 40;
+const WEIGHED_PER_PLACE = 10;
 
 /** Two different places in a run of five, which only the server can tell. */
 function placesIn(visit: Visit, run: number): [number, number] {
@@ -38,11 +39,13 @@ export function admirersTurns(
   count: number
 ): boolean[] {
   let given = soFar.admirers;
+  let places: [number, number] | undefined;
   return Array.from({ length: count }, (_, step) => {
     const nth = soFar.handed + step;
     const run = Math.floor(nth / ONE_IN);
-    const [usual, spare] = placesIn(visit, run);
     const place = nth % ONE_IN;
+    if (!places || place === 0) places = placesIn(visit, run);
+    const [usual, spare] = places;
     const due = run + (place >= usual ? 1 : 0);
     const turn = (place === usual || place === spare) && given < due;
     if (turn) given += 1;
@@ -50,19 +53,25 @@ export function admirersTurns(
   });
 }
 
+// Likes that answer the viewer's own pile up unshown, so they are sifted out first.
 const findAdmirers = finder({
   source: sql`select from_user_id as author_id from (
       select id, from_user_id from ${likes} where to_user_id = ${VIEWER}
       order by created_at desc limit ${LIKES_READ}) as newest
-    where ${noRow(sql`${shownLikes} as s where s.like_id = newest.id`)}`,
+    where ${noRow(sql`${shownLikes} as s where s.like_id = newest.id`)}
+      and ${notLiked(VIEWER, sql`newest.from_user_id`)}`,
   also: NEW_TODAY,
   admirer: sql`true`,
 });
 
 /** Those who Liked the viewer and have not been shown since, in drawing order. */
-export async function waitingAdmirers(visit: Visit): Promise<Candidate[]> {
-  const waiting = await findAdmirers(visit, { limit: LIKES_WEIGHED });
-  return weightedShuffle(visit, waiting);
+export async function waitingAdmirers(
+  visit: Visit,
+  places: number
+): Promise<Candidate[]> {
+  if (places === 0) return [];
+  const limit = WEIGHED_PER_PLACE * places;
+  return weightedShuffle(visit, await findAdmirers(visit, { limit }));
 }
 
 const likesShown = prepared(db =>
@@ -73,10 +82,7 @@ const likesShown = prepared(db =>
         .select({ likeId: likes.id })
         .from(likes)
         .where(
-          and(
-            eq(likes.toUserId, VIEWER),
-            sql`${likes.fromUserId} = any(${sql.placeholder('shownIds')})`
-          )
+          and(eq(likes.toUserId, VIEWER), among(likes.fromUserId, 'shownIds'))
         )
         // A Like that is being withdrawn is left out, not a broken reference.
         .for('key share')

@@ -38,38 +38,48 @@ export function noRow(from: SQL): SQL {
   return sql`not exists (select from ${from} offset 0)`;
 }
 
+export function notLiked(from: SQL, to: SQL): SQL {
+  return noRow(sql`${likes} as l
+    where l.from_user_id = ${from} and l.to_user_id = ${to}`);
+}
+
 function sparkWith(other: SQL): SQL {
-  return sql`${sparks} as s where s.user_a_id = least(${VIEWER}, ${other})
-    and s.user_b_id = greatest(${VIEWER}, ${other})`;
+  return sql`${sparks} as s where s.user_a_id = least(visit.viewer_id, ${other})
+    and s.user_b_id = greatest(visit.viewer_id, ${other})`;
+}
+
+function visible(other: SQL): SQL {
+  return visibleTo(sql`visit.viewer_id`, other, sql`visit.now`);
 }
 
 /** SQL: every exclusion that holds however the author was found. */
 const SHOWABLE = sql`author.live_clip_id is not null
   and not author.hidden_by_reports
-  and author.id <> ${VIEWER}
-  and ${noRow(sql`${likes} as l
-    where l.from_user_id = ${VIEWER} and l.to_user_id = author.id`)}
+  and author.id <> visit.viewer_id
+  and ${notLiked(sql`visit.viewer_id`, sql`author.id`)}
   and ${noRow(sparkWith(sql`author.id`))}
-  and ${visibleTo(VIEWER, sql`author.id`, NOW)}
-  and (team.partner_id is null or (team.partner_id <> ${VIEWER}
+  and ${visible(sql`author.id`)}
+  and (team.partner_id is null or (team.partner_id <> visit.viewer_id
     and ${noRow(sql`${sparkWith(sql`team.partner_id`)} and s.status = 'ended'`)}
-    and ${visibleTo(VIEWER, sql`team.partner_id`, NOW)}))`;
+    and ${visible(sql`team.partner_id`)}))`;
 
 /** SQL: the viewer has not seen the author's Team today, through the partner. */
 export const TEAM_UNSEEN = sql`(team.team_id is null
   or ${noRow(sql`${handouts} as h
-    where h.viewer_id = ${VIEWER} and h.day = ${DAY} and h.team_id = team.team_id
-      and h.author_id <> author.id and h.viewed_at is not null`)})`;
+    where h.viewer_id = visit.viewer_id and h.day = visit.day
+      and h.team_id = team.team_id and h.author_id <> author.id
+      and h.viewed_at is not null`)})`;
 
 /** SQL: neither this clip nor the author's Team has had its turn today. */
-export const NEW_TODAY = sql`(select h.day from ${handouts} as h
-    where h.viewer_id = ${VIEWER} and h.clip_id = author.live_clip_id)
-  is distinct from ${DAY} and ${TEAM_UNSEEN}`;
+export const NEW_TODAY = sql`visit.day is distinct from (
+    select h.day from ${handouts} as h
+    where h.viewer_id = visit.viewer_id and h.clip_id = author.live_clip_id)
+  and ${TEAM_UNSEEN}`;
 
 interface Search {
   /** A query with an `author_id` column. Its rows are called `source`. */
   source: SQL;
-  /** A further condition, on `source`, `author` and `team`. */
+  /** A further condition, on `visit`, `source`, `author` and `team`. */
   also?: SQL;
   admirer?: SQL;
 }
@@ -102,7 +112,8 @@ export function finder({
       })
       // "is true" saves planning the conditions as joins.
       .from(
-        sql`(${source}) as source, lateral (
+        sql`(select ${VIEWER} as viewer_id, ${DAY} as day, ${NOW} as now) as visit,
+        (${source}) as source, lateral (
           select live_clip_id, plus_until, sample, team_id, partner_id
           from ${users} as author
           left join ${partnerships} as team on team.user_id = author.id

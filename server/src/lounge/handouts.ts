@@ -1,14 +1,13 @@
 import { DAY_MS } from '@lvm/core';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { only } from '../platform/database';
 import { scopeOf, type Platform } from '../platform/platform';
 import { prepared } from '../platform/prepared';
+import { prune } from '../platform/prune';
 import { countedViews, handouts, likes } from '../schema';
 import {
   DAY,
   finder,
-  noRow,
   NOW,
   TEAM_UNSEEN,
   VIEWER,
@@ -18,7 +17,6 @@ import {
 
 /** A Like or a report may name a clip for a week. */
 const KEPT_MS = 8 * DAY_MS;
-const PRUNED_AT_ONCE = 10_000;
 
 export async function markUnplayable(
   { db, viewerId }: Visit,
@@ -59,8 +57,8 @@ export interface Ledger {
 
 const ledger = prepared(db => {
   const unviewed = isNull(handouts.viewedAt);
-  const notLiked = noRow(sql`${likes} as l where l.from_user_id = ${VIEWER}
-    and l.to_user_id = handouts.author_id and l.from_team_id is null`);
+  const liked = sql`exists (select from ${likes} as l where l.from_user_id = ${VIEWER}
+    and l.to_user_id = handouts.author_id and l.from_team_id is null offset 0)`;
   return db
     .select({
       handed: sql<number>`count(*)::int`,
@@ -68,7 +66,7 @@ const ledger = prepared(db => {
       unviewedIds: sql<
         string[]
       >`coalesce(array_agg(${handouts.clipId}::text) filter (where ${unviewed}), '{}')`,
-      liked: sql<number>`(count(*) filter (where ${unviewed} and not (${notLiked})))::int`,
+      liked: sql<number>`(count(*) filter (where ${unviewed} and ${liked}))::int`,
     })
     .from(handouts)
     .where(and(eq(handouts.viewerId, VIEWER), eq(handouts.day, DAY)));
@@ -111,11 +109,7 @@ export async function handOut(visit: Visit, page: Candidate[]): Promise<void> {
 
 export async function pruneHandouts(platform: Platform): Promise<void> {
   const { db, now } = scopeOf(platform);
-  const cutoff = new Date(now.getTime() - KEPT_MS).toISOString();
-  const prune = (table: PgTable, since: PgColumn): Promise<unknown> =>
-    db.execute(sql`delete from ${table} where ctid = any(array(
-      select ctid from ${table} where ${since} < ${cutoff}
-      limit ${PRUNED_AT_ONCE} for update skip locked))`);
-  await prune(handouts, handouts.day);
-  await prune(countedViews, countedViews.countedAt);
+  const cutoff = new Date(now.getTime() - KEPT_MS);
+  await prune(db, handouts.handedAt, cutoff);
+  await prune(db, countedViews.countedAt, cutoff);
 }

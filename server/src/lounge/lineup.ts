@@ -2,7 +2,11 @@ import type { Candidate } from './candidates';
 
 /** A page in the making. It admits each author once, and each Team once. */
 export class Lineup {
-  private readonly admitted = new Set<string>();
+  constructor(private readonly admitted = new Set<string>()) {}
+
+  copy(): Lineup {
+    return new Lineup(new Set(this.admitted));
+  }
 
   /** The first `count` of `candidates` that are not in the page yet. */
   admit(candidates: Candidate[], count = Infinity): Candidate[] {

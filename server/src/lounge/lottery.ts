@@ -1,4 +1,4 @@
-import { PLUS, tierOf } from '@lvm/core';
+import { FREE, PLUS, tierOf } from '@lvm/core';
 import { eq, max, sql } from 'drizzle-orm';
 import { only } from '../platform/database';
 import type { Tx } from '../platform/platform';
@@ -8,7 +8,7 @@ import { finder, NEW_TODAY, type Candidate, type Visit } from './candidates';
 import type { Lineup } from './lineup';
 
 /** How many tickets each round may look up, before a run of them is read. */
-const PROBES = [128, 512];
+const PROBES = [64, 128, 512];
 /** A pool this small is read whole straight away. */
 const SMALL_POOL = 256;
 /** The most owners that one page ever reads, whatever the size of the pool. */
@@ -44,28 +44,26 @@ export async function ticketsIssued({ db }: Visit): Promise<number> {
   return only(await lastTicket(db).execute()).number ?? 0;
 }
 
+/** The holders of `numbers`; of a negative number, only one who has Plus. */
 const findHolders = finder({
-  source: sql`select (select owner_id from ${loungeTickets} where number = drawn) as author_id
-    from unnest(${sql.placeholder('numbers')}::int[]) as drawn offset 0`,
-  also: NEW_TODAY,
+  source: sql`select owner_id as author_id, drawn < 0 as plus_only
+    from unnest(${sql.placeholder('numbers')}::int[]) as drawn, lateral (
+      select owner_id from ${loungeTickets} where number = abs(drawn) offset 0) as ticket`,
+  also: sql`(not source.plus_only or author.plus_until > visit.now) and ${NEW_TODAY}`,
 });
 
-/** Tickets at random; a free owner's is kept two times in three. */
-async function probe(
+/** Tickets at random, until `wanted` are found; a free owner's counts two times in three. */
+function probe(
   visit: Visit,
   tickets: number,
   probes: number,
   wanted: number
 ): Promise<Candidate[]> {
-  const numbers = Array.from(
-    { length: probes },
-    () => 1 + Math.floor(visit.random() * tickets)
-  );
-  // So many leave `wanted` 99 times in 100, even if none has Plus.
-  const limit = 2 * wanted + 4;
-  return (await findHolders(visit, { numbers, limit })).filter(
-    candidate => visit.random() * PLUS.exposure < weight(visit, candidate)
-  );
+  const numbers = Array.from({ length: probes }, () => {
+    const number = 1 + Math.floor(visit.random() * tickets);
+    return visit.random() * PLUS.exposure < FREE.exposure ? number : -number;
+  });
+  return findHolders(visit, { numbers, limit: wanted });
 }
 
 /** A run of tickets from a random start: all of them, unless the pool is large. */

@@ -1,7 +1,6 @@
 import type { Moment } from '@lvm/core';
-import { sql } from 'drizzle-orm';
 import { clipAddresses } from '../platform/mediaAddress';
-import { prepared } from '../platform/prepared';
+import { among, prepared } from '../platform/prepared';
 import { readPeople } from '../profiles/people';
 import { clips } from '../schema';
 import type { Candidate, Visit } from './candidates';
@@ -10,7 +9,7 @@ const durationsOf = prepared(db =>
   db
     .select({ id: clips.id, durationSec: clips.durationSec })
     .from(clips)
-    .where(sql`${clips.id} = any(${sql.placeholder('clipIds')})`)
+    .where(among(clips.id, 'clipIds'))
 );
 
 /** A page as its viewer gets it, less any clip that has been purged meanwhile. */

@@ -38,11 +38,13 @@ async function newAuthors(
   turns: boolean[]
 ): Promise<Candidate[]> {
   const places = turns.filter(Boolean).length;
-  const admirers = places
-    ? lineup.admit(await waitingAdmirers(visit), places)
-    : [];
-  const wanted = turns.length - admirers.length;
-  const others = await drawLots(visit, lineup, tickets, wanted);
+  // Lots are drawn for every turn, so as not to wait and see how many admirers there are.
+  const [waiting, drawn] = await Promise.all([
+    waitingAdmirers(visit, places),
+    drawLots(visit, lineup.copy(), tickets, turns.length),
+  ]);
+  const admirers = lineup.admit(waiting, places);
+  const others = lineup.admit(drawn);
   return turns.flatMap(
     turn =>
       (turn ? admirers.shift() : undefined) ??

@@ -1,25 +1,19 @@
 import type { Limits, View } from '@lvm/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Tx } from '../platform/platform';
-import { prepared } from '../platform/prepared';
+import { among, prepared } from '../platform/prepared';
 import { Refusal } from '../platform/refusal';
 import { countViews, limitsOf } from '../profiles/usage';
 import { countedViews, handouts, type Member } from '../schema';
 import { markLikesShown } from './admirers';
 import { NOW, VIEWER } from './candidates';
 
-const IDS = sql`${sql.placeholder('ids')}::uuid[]`;
-const CLIP_IDS = sql`${sql.placeholder('clipIds')}::uuid[]`;
-
 const countedBefore = prepared(db =>
   db
     .select({ id: countedViews.id, clipId: countedViews.clipId })
     .from(countedViews)
     .where(
-      and(
-        eq(countedViews.viewerId, VIEWER),
-        sql`${countedViews.id} = any(${IDS})`
-      )
+      and(eq(countedViews.viewerId, VIEWER), among(countedViews.id, 'ids'))
     )
 );
 
@@ -28,18 +22,15 @@ const markViewed = prepared(db =>
     .update(handouts)
     .set({ viewedAt: sql`coalesce(${handouts.viewedAt}, ${NOW})` })
     .where(
-      and(
-        eq(handouts.viewerId, VIEWER),
-        sql`${handouts.clipId} = any(${CLIP_IDS})`
-      )
+      and(eq(handouts.viewerId, VIEWER), among(handouts.clipId, 'clipIds'))
     )
     .returning()
 );
 
 const markCounted = prepared(db =>
-  db
-    .insert(countedViews)
-    .select(sql`select ${VIEWER}, unnest(${IDS}), unnest(${CLIP_IDS}), ${NOW}`)
+  db.insert(countedViews)
+    .select(sql`select ${VIEWER}, unnest(${sql.placeholder('ids')}::uuid[]),
+      unnest(${sql.placeholder('clipIds')}::uuid[]), ${NOW}`)
 );
 
 /** The values of the statements above. */

@@ -34,7 +34,7 @@ export const handouts = pgTable(
   },
   table => [
     primaryKey({ columns: [table.viewerId, table.clipId] }),
-    index().on(table.day, table.viewerId),
+    index().on(table.viewerId, table.day),
     index('handouts_unviewed')
       .on(table.viewerId)
       .where(sql`${table.viewedAt} is null and not ${table.unplayable}`),
@@ -42,6 +42,7 @@ export const handouts = pgTable(
     index()
       .on(table.partnerId)
       .where(sql`${table.partnerId} is not null`),
+    index().on(table.handedAt),
   ]
 );
 

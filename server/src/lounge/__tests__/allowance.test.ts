@@ -4,7 +4,13 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { codeOf } from '../../../testing/client';
-import { meet, seedAuthors, view, watch } from '../../../testing/lounge';
+import {
+  emptyLounge,
+  meet,
+  seedAuthors,
+  view,
+  watch,
+} from '../../../testing/lounge';
 import { hasPostgres } from '../../../testing/postgres';
 import { filmed, like } from '../../../testing/sparks';
 import { serverForSuite } from '../../../testing/suite';
@@ -69,6 +75,16 @@ describe('views', () => {
     const [viewer, other] = await server.members(2);
     const theirs = await page(other, 1);
     expect((await view(viewer, theirs)).viewsLeft).toBe(60);
+  });
+
+  it('sent after a week offline cost today nothing, and hold up no others', async () => {
+    const viewer = await server.signUp();
+    const old = await page(viewer, 3);
+    await server.advance(9 * DAY_MS);
+    await emptyLounge(server);
+    await seedAuthors(server, 200);
+    const today = await page(viewer, 2);
+    expect((await view(viewer, [...old, ...today])).viewsLeft).toBe(58);
   });
 
   it('are charged to the day on which the clip was last handed out', async () => {

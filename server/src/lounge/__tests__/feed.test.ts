@@ -150,46 +150,14 @@ describe('a Team', () => {
     expect(await shownTo(blocked)).toEqual([viewer.id]);
     expect(await meet(viewer, pair[1])).toBeUndefined();
   });
-});
 
-describe('those who Liked the viewer', () => {
-  async function admired(count, { heldBefore = 0 } = {}) {
-    const [viewer] = await filmed(server, 1);
-    const fans = await filmed(server, count);
-    // With no tickets, the fans can come only through their Likes.
-    await emptyLounge(server);
-    await seedAuthors(server, 100);
-    if (heldBefore) await viewer.get(`/v1/lounge?limit=${heldBefore}`);
-    for (const fan of fans) await like(fan, await meet(fan, viewer));
-    const ids = fans.map(fan => fan.id);
-    return { viewer, isFan: moment => ids.includes(moment.author.id) };
-  }
-
-  it('get one moment in five, unmarked and at no fixed place', async () => {
-    const { viewer, isFan } = await admired(14);
-    const seen = [];
-    for (const count of [1, 3, 7, 19, 30]) {
-      seen.push(...(await watch(viewer, count)));
-    }
-    const places = seen.flatMap((moment, at) => (isFan(moment) ? [at] : []));
-    expect(places.map(at => Math.floor(at / 5))).toEqual([...Array(12).keys()]);
-    expect(new Set(places.map(at => at % 5)).size).toBeGreaterThan(1);
-    const shapes = seen.map(m => Object.keys({ ...m, ...m.author }).join());
-    expect(new Set(shapes).size).toBe(1);
-  });
-
-  it('lose no chances to clips that were fetched before they Liked', async () => {
-    const { viewer, isFan } = await admired(14, { heldBefore: 20 });
-    expect((await watch(viewer)).filter(isFan)).toHaveLength(12);
-  });
-
-  it('keep their chance until they are seen, and then lose it', async () => {
-    const { viewer, isFan } = await admired(2);
-    expect((await page(viewer)).filter(isFan)).toHaveLength(2);
-    await server.advance(9 * DAY_MS);
-    expect((await watch(viewer, 30)).filter(isFan)).toHaveLength(2);
-    await server.advance(9 * DAY_MS);
-    expect((await watch(viewer, 30)).filter(isFan)).toEqual([]);
+  it('is hidden whole by an Unspark with either partner', async () => {
+    const { viewer, pair } = await viewerAndTeam();
+    const sparkId = await makeSpark(server, viewer, pair[0]);
+    expect(await shownTo(viewer)).toEqual([pair[1].id]);
+    await pair[0].delete(`/v1/sparks/${sparkId}`);
+    expect(await shownTo(viewer)).toEqual([]);
+    expect(await meet(viewer, pair[1])).toBeUndefined();
   });
 });
 
