@@ -368,10 +368,11 @@ CREATE INDEX "likes_from_team_id_created_at_index" ON "likes" USING btree ("from
 CREATE INDEX "relay_pins_node_id_index" ON "relay_pins" USING btree ("node_id");--> statement-breakpoint
 CREATE INDEX "relay_pins_expires_at_index" ON "relay_pins" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "counted_views_counted_at_index" ON "counted_views" USING btree ("counted_at");--> statement-breakpoint
-CREATE INDEX "handouts_day_viewer_id_index" ON "handouts" USING btree ("day","viewer_id");--> statement-breakpoint
+CREATE INDEX "handouts_viewer_id_day_index" ON "handouts" USING btree ("viewer_id","day");--> statement-breakpoint
 CREATE INDEX "handouts_unviewed" ON "handouts" USING btree ("viewer_id") WHERE "handouts"."viewed_at" is null and not "handouts"."unplayable";--> statement-breakpoint
 CREATE INDEX "handouts_author_id_index" ON "handouts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "handouts_partner_id_index" ON "handouts" USING btree ("partner_id") WHERE "handouts"."partner_id" is not null;--> statement-breakpoint
+CREATE INDEX "handouts_handed_at_index" ON "handouts" USING btree ("handed_at");--> statement-breakpoint
 CREATE INDEX "requests_kept_until_index" ON "requests" USING btree ("kept_until") WHERE "requests"."kept_until" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at") WHERE "subscriptions"."check_at" is not null;--> statement-breakpoint
