@@ -1,5 +1,6 @@
 import { I18n, type TranslateOptions } from 'i18n-js';
 import { en } from './en';
+import { inSentence } from './inSentence';
 
 /** A `{ one, other }` pair is one key, chosen by `count`. */
 type KeysOf<Tree> = {
@@ -13,6 +14,10 @@ export type TextKey = KeysOf<typeof en>;
 
 const i18n = new I18n({ en });
 
-export function t(key: TextKey, values?: TranslateOptions): string {
-  return i18n.t(key, values);
+export function t(key: TextKey, values: TranslateOptions = {}): string {
+  const placed = Object.entries(values).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? inSentence(value) : value,
+  ]);
+  return i18n.t(key, Object.fromEntries(placed));
 }
