@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { makeSpark } from '../server/testing/sparks';
 import { expect, goOffline, goOnline, shot, test } from './fixtures';
+import { button, rows } from './sparks';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name });
 const heading = (page, name) => page.getByRole('heading', { name });
 
@@ -103,17 +103,18 @@ test('after a revoked session, signing in again brings live events with no resta
   const sparkId = await makeSpark(server, member, friend);
   const page = await openAs(member, '/terms');
   await expect(heading(page, 'Before you go on camera')).toBeVisible();
+  await shot(page, 'terms-agreed');
 
   await member.post('/v1/auth/sign-out');
   await expect(page.getByText('You were signed out')).toBeVisible();
   await askCode(page, member.contact);
   await enterCode(page);
   await page.getByRole('button', { name: /^Sparks/ }).click();
-  await expect(page.getByRole('button', { name: friend.name })).toBeVisible();
+  await expect(rows(page)).toContainText([friend.name]);
 
   const socket = await friend.connect();
   await socket.send('message:send', { id: randomUUID(), sparkId, body: 'Hi' });
-  await page.getByRole('button', { name: friend.name }).click();
+  await rows(page).click();
   await expect(
     page.getByText('Hi', { exact: true }).filter({ visible: true })
   ).toBeVisible();
@@ -182,4 +183,28 @@ test('two windows of one browser stay signed in as two people', async ({
   await expect(button(first, 'Send code')).toBeVisible();
   await second.reload();
   await expect(field(second, 'Display name')).toHaveValue(members[1].name);
+});
+
+test('a start that fails offers Retry, and a crash offers Restart', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await server.signUp(), '/health');
+  await page.route('**/v1/me', route =>
+    route.fulfill({ status: 429, json: { code: 'RATE_LIMITED', message: '' } })
+  );
+  await page.goto('/');
+  await expect(button(page, 'Retry')).toBeVisible();
+  await shot(page, 'starting-failed');
+
+  await page.unroute('**/v1/me');
+  await page.route('**/v1/party', route =>
+    route.fulfill({ json: { open: true } })
+  );
+  await page.goto('/party');
+  await expect(button(page, 'Restart')).toBeVisible();
+  await shot(page, 'crash');
+  await page.unroute('**/v1/party');
+  await button(page, 'Restart').click();
+  await expect(heading(page, 'Party Time').first()).toBeVisible();
 });

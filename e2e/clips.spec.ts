@@ -1,8 +1,7 @@
 import { expect, goOffline, goOnline, shot, test } from './fixtures';
 import { launchOptions } from './fixtures/chromium';
 import { record } from './recorder';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './sparks';
 
 async function liveClip(member) {
   await expect
@@ -64,6 +63,9 @@ test('a recording survives being offline, goes live and plays', async ({
   await expect(
     page.getByRole('progressbar', { name: 'Uploading' })
   ).toBeVisible();
+  await expect(
+    page.getByTestId('take-thumbnail').locator('video')
+  ).not.toHaveJSProperty('videoWidth', 0);
   await shot(page, 'recorder-uploading');
   resolve();
   await expect(page).not.toHaveURL(/record/);

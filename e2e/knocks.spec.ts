@@ -5,10 +5,10 @@ import { makeSpark, makeTeam } from '../server/testing/sparks';
 import { expect, goOffline, goOnline, shot, test } from './fixtures';
 import { record } from './recorder';
 import { expectMoving, tile } from './room';
+import { button } from './sparks';
 
 const SMALL = { viewport: { width: 360, height: 640 } };
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const knockButton = (page, left) =>
   button(page, `Knock Knock · ${left} left today`);
@@ -119,6 +119,10 @@ test('a Team Knock, accepted as a Team, takes all four into one room', async ({
   await expect(shown(ana, 'Sample Ben has your Knock Knock')).toBeVisible();
   await shot(ana, 'knock-waiting');
   await shot(ben, 'knocks-team');
+  await button(ben, 'Report Sample Ana and Sample Cy').click();
+  await expect(shown(ben, 'Who do you want to report?')).toBeVisible();
+  await shot(ben, 'report-who');
+  await button(ben, 'Cancel').click();
   await card.getByRole('button', { name: /^Play the Knock Knock/ }).click();
   await button(ben, 'Replay').click();
   await button(ben, 'Accept as Team').click();
@@ -161,7 +165,12 @@ test('two who missed each other meet by Join; Decline and Report clear the inbox
 
   await button(ben, 'Decline').first().click();
   await expect(ben.getByTestId('knock-card')).toHaveCount(1);
-  await button(ben, `Report ${others[1].name}`).click();
+  await ben.getByRole('button', { name: /^Report .*ليلى/ }).click();
+  await ben.getByRole('textbox', { name: 'Note' }).fill('An advert');
+  await button(ben, 'Cancel').click();
+  await expect(shown(ben, 'Discard this report?')).toBeVisible();
+  await shot(ben, 'report-discard');
+  await button(ben, 'Keep writing').click();
   await ben.getByRole('radio', { name: 'Spam' }).click();
   await button(ben, 'Send report').click();
   await expect(ben.getByTestId('knock-card')).toHaveCount(0);

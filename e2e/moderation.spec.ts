@@ -54,13 +54,15 @@ test('a moderator sees the evidence and takes each action', async ({
     within.getByRole('button', { name, exact: true });
   const card = member => page.getByRole('group', { name: member.name });
   const standing = async member => (await member.get('/v1/me')).status;
-  async function act(member, action, choice?) {
+  async function act(member, action, choice?, shotName?) {
     await button(action, card(member)).click();
-    if (choice)
+    if (choice) {
+      if (shotName) await shot(page, shotName);
       await page
         .getByRole('dialog')
         .getByRole('button', { name: choice })
         .click();
+    }
     await expect(card(member)).toHaveCount(0);
   }
   await page.getByRole('button', { name: /Moderation/ }).click();
@@ -70,7 +72,7 @@ test('a moderator sees the evidence and takes each action', async ({
   await shot(page, 'queue');
 
   await act(fine, 'Dismiss');
-  await act(young, 'Suspend', /For good/);
+  await act(young, 'Suspend', /For good/, 'queue-suspend');
   await act(held, 'Approve');
   expect((await held.get('/v1/me')).clip.status).toBe('live');
 
@@ -81,7 +83,7 @@ test('a moderator sees the evidence and takes each action', async ({
     .toBeGreaterThan(0);
   await shot(page, 'queue-clip');
   await button('Close').click();
-  await act(filmed, 'Remove', 'Remove');
+  await act(filmed, 'Remove', 'Remove', 'queue-remove');
   expect((await filmed.get('/v1/me')).clip.status).toBe('removed');
 
   await expect(card(wrote)).toContainText('Answer me or else');

@@ -1,10 +1,7 @@
 import { enter, partyRoom } from '../server/testing/rooms';
 import { makeTeam } from '../server/testing/sparks';
 import { expect, shot, test } from './fixtures';
-import { named } from './sparks';
-
-const button = (within, name) =>
-  within.getByRole('button', { name, exact: true });
+import { button, named } from './sparks';
 
 test.use({ freshServer: true });
 
@@ -74,15 +71,13 @@ test('someone in a listed room, and a partner, can each be blocked where they ap
   await enter(cy, await partyRoom(server, [cy]));
   const party = await openAs(ana, '/party');
   await expect(party.getByTestId('party-room')).toContainText(['Sample Cy']);
-  await shot(party, 'party-room-with-block');
   await button(party, 'Block someone in this room').click();
+  await shot(party, 'party-block');
   await party.getByRole('button', { name: /Block Sample Cy/ }).click();
   await expect(party.getByTestId('party-room')).toContainText(['New room']);
 
   const team = await openAs(ana, '/team');
-  await team.waitForLoadState('networkidle');
-  await shot(team, 'team-with-report');
-  await button(team, 'Report or block').click();
+  await button(team, 'Report Sample Bo').click();
   await button(team, 'Block').click();
   await expect.poll(async () => (await bo.get('/v1/me')).team).toBeUndefined();
 });

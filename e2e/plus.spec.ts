@@ -1,5 +1,6 @@
 import { DAY_MS } from '@lvm/core';
 import { expect, goOffline, goOnline, shot, test } from './fixtures';
+import { enlargeText } from './fixtures/largeText';
 
 const button = (page, name) => page.getByRole('button', { name });
 
@@ -14,6 +15,11 @@ test('acceptance check 12: buying monthly Plus shows it active with its renewal 
   await page.getByRole('radio', { name: /Monthly/ }).click();
   await expect(page.getByText('Renews at $9.99 a month')).toBeVisible();
   await shot(page, 'plus-plans');
+  await page.setViewportSize({ width: 360, height: 640 });
+  const undo = await enlargeText(page, 2);
+  const price = await page.getByText('$23.99').boundingBox();
+  expect(price.height, 'a price stays on one line').toBeLessThan(50);
+  await undo();
   await button(page, 'Get Plus Monthly').click();
 
   await expect(page.getByText('Plus is active')).toBeVisible();
@@ -41,6 +47,7 @@ test('Plus renews, is restored, and after cancelling lasts to the end of its per
   await server.advance(8 * DAY_MS);
   await expect(page.getByText('Renews on 24 Mar 2031')).toBeVisible();
   await button(page, 'Cancel subscription').click();
+  await shot(page, 'plus-cancel');
   await button(page.getByRole('dialog'), 'Cancel subscription').click();
   await expect(page.getByText('Ends on 24 Mar 2031')).toBeVisible();
   await server.advance(7 * DAY_MS);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@lvm/core';
+import { sendKnock } from '../server/testing/knocks';
 import { meet } from '../server/testing/lounge';
 import { filmed, like, makeSpark } from '../server/testing/sparks';
 import { expect, goOffline, goOnline, shot, test } from './fixtures';
@@ -171,4 +172,32 @@ test('the list counts unread live; Chat pages its history and keeps a draft', as
   await composer(page).press('Enter');
   await expect(bubbles(page).first()).toContainText('A draft');
   await expect(composer(page)).toHaveValue('');
+});
+
+test('a row shows a waiting Knock, and blocks in two taps; toasts cover no row and no sheet covers them', async ({
+  server,
+  openAs,
+}) => {
+  const [ana, bo, cy] = await named(server, 'Ana', 'Bo', 'Cy');
+  await makeSpark(server, ana, cy);
+  await sendKnock(server, bo, await makeSpark(server, ana, bo));
+  const page = await openAs(ana, '/sparks', SMALL);
+  await expect(rows(page)).toContainText(['Knocked for you', 'New Spark']);
+  const firstRow = await rows(page).first().boundingBox();
+  await button(page, 'Report Sample Bo').click();
+  await button(page, 'Block').click();
+  await expect(rows(page)).toHaveText([/Sample Cy/]);
+
+  await rows(page).click();
+  await button(page, 'More options').click();
+  await expect.poll(() => server.platform.realtime.isOnline(ana.id)).toBe(true);
+  const toast = page
+    .getByRole('dialog')
+    .getByTestId('toast')
+    .filter({ hasText: 'invited you' });
+  const [bottom] = await Promise.all([
+    toast.evaluate(shown => shown.getBoundingClientRect().bottom),
+    cy.post('/v1/teams', { partnerId: ana.id }),
+  ]);
+  expect(bottom).toBeLessThanOrEqual(firstRow.y);
 });

@@ -105,6 +105,7 @@ export const RADIUS = { control: 8, card: 12, sheet: 20, round: 999 } as const;
 
 /** The least height and width of anything that can be tapped. */
 export const TOUCH = 44;
+export const HEADER_HEIGHT = 56;
 /** The app's width on a window wider than a phone. */
 export const COLUMN_WIDTH = 480;
 
@@ -124,4 +125,12 @@ export const TYPE = {
   label: { fontFamily: FONT.semibold, fontSize: 13, lineHeight: 18 },
   detail: { fontFamily: FONT.regular, fontSize: 13, lineHeight: 18 },
   tag: { fontFamily: FONT.bold, fontSize: 12, lineHeight: 16 },
+} as const;
+
+/** How far text follows the system's size. Running text doubles; what is large already, or must share a row, grows less. */
+export const GROWTH = {
+  text: 2,
+  heading: 1.6,
+  control: 1.5,
+  bar: 1.3,
 } as const;

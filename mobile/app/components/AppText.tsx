@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { TYPE, type ColorName } from '../../constants/theme';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { GROWTH, TYPE, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 
 interface AppTextProps extends TextProps {
@@ -8,6 +8,13 @@ interface AppTextProps extends TextProps {
   color?: ColorName;
   center?: boolean;
 }
+
+const MOST_GROWTH: Partial<Record<keyof typeof TYPE, number>> = {
+  display: GROWTH.bar,
+  title: GROWTH.heading,
+  heading: GROWTH.heading,
+  tag: GROWTH.control,
+};
 
 export function AppText({
   variant = 'body',
@@ -19,9 +26,10 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? GROWTH.text}
       {...props}
       style={[
+        styles.text,
         TYPE[variant],
         { color: colors[color] },
         center && { textAlign: 'center' },
@@ -30,3 +38,8 @@ export function AppText({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A phone's defaults, which a browser does not share.
+  text: { flexShrink: 0, minWidth: 0 },
+});

@@ -1,12 +1,11 @@
 import type { Person } from '@lvm/core';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
-import { serverUrl } from '../../services/server';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Poster } from './Poster';
 
 interface AvatarProps {
   person: Pick<Person, 'displayName' | 'posterUrl'>;
@@ -46,15 +45,7 @@ export function Avatar({
           <Icon name='user' size={size * 0.5} color='onFill' />
         )}
       </AppText>
-      {person.posterUrl && (
-        // Kept off the disk, so that nothing of other members outlives a sign-out.
-        <Image
-          source={serverUrl(person.posterUrl)}
-          accessibilityLabel=''
-          cachePolicy='memory'
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {person.posterUrl && <Poster url={person.posterUrl} />}
     </View>
   );
 }

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { COLUMN_WIDTH } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+import { ToastLayer } from './ToastLayer';
 
 interface BackdropProps {
   place: 'center' | 'flex-end';
@@ -14,6 +16,7 @@ export function Backdrop({
   onPress,
   children,
 }: PropsWithChildren<BackdropProps>): ReactElement {
+  const focused = useIsFocused();
   return (
     <KeyboardAvoidingView
       behavior='padding'
@@ -30,6 +33,7 @@ export function Backdrop({
         style={StyleSheet.absoluteFill}
       />
       {children}
+      {focused && <ToastLayer />}
     </KeyboardAvoidingView>
   );
 }

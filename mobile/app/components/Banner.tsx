@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SPACE, type ColorName } from '../../constants/theme';
+import { RADIUS, SPACE, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -24,6 +24,8 @@ interface BannerProps {
   tone?: keyof typeof TONES;
   icon?: IconName;
   action?: { label: string; onPress(): void };
+  /** For a banner that does not reach the screen's edges. */
+  rounded?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +34,7 @@ export function Banner({
   tone = 'info',
   icon,
   action,
+  rounded,
   style,
 }: BannerProps): ReactElement {
   const look = TONES[tone];
@@ -40,6 +43,8 @@ export function Banner({
       role={tone === 'error' ? 'alert' : 'status'}
       style={[
         styles.banner,
+        rounded && styles.rounded,
+        action && styles.withAction,
         { backgroundColor: useColors()[look.ground] },
         style,
       ]}
@@ -67,5 +72,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
   },
+  rounded: { borderRadius: RADIUS.card },
+  withAction: { paddingEnd: SPACE.xs },
   text: { flex: 1, paddingVertical: SPACE.md },
 });

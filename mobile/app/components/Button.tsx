@@ -5,7 +5,13 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { RADIUS, SPACE, TOUCH, type ColorName } from '../../constants/theme';
+import {
+  GROWTH,
+  RADIUS,
+  SPACE,
+  TOUCH,
+  type ColorName,
+} from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -61,7 +67,7 @@ export function Button({
         styles.button,
         compact && styles.compact,
         variant === 'filled' && { backgroundColor: colors[fill] },
-        variant === 'outlined' && { borderWidth: 1, borderColor: colors[ink] },
+        variant === 'outlined' && { borderColor: colors[ink] },
         style,
       ]}
     >
@@ -74,6 +80,7 @@ export function Button({
         variant={compact ? 'strong' : 'button'}
         color={color}
         center
+        maxFontSizeMultiplier={compact ? GROWTH.bar : GROWTH.control}
         style={styles.label}
       >
         {label}
@@ -91,6 +98,8 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: RADIUS.control,
   },
   compact: { minHeight: TOUCH, paddingHorizontal: SPACE.md },

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { t } from '../../locales';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { Scroller } from './Scroller';
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -34,28 +37,30 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType='fade'
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Overlay label={title} onClose={onCancel}>
       <Backdrop place='center' onPress={onCancel}>
-        <ScrollView
+        <View
           style={[
             styles.dialog,
-            { backgroundColor: colors.background, borderColor: colors.line },
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.line,
+              marginVertical: Math.max(insets.top, insets.bottom) + SPACE.lg,
+            },
           ]}
-          contentContainerStyle={styles.content}
         >
-          <AppText variant='title' role='heading'>
-            {title}
-          </AppText>
-          {!!body && <AppText color='quiet'>{body}</AppText>}
+          <Scroller
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.words}
+          >
+            <AppText variant='title' role='heading'>
+              {title}
+            </AppText>
+            {!!body && <AppText color='quiet'>{body}</AppText>}
+          </Scroller>
           {!!error && (
             <AppText color='redText' role='alert'>
               {error}
@@ -69,19 +74,22 @@ export function ConfirmDialog({
             style={styles.confirm}
           />
           <Button variant='plain' label={cancelLabel} onPress={onCancel} />
-        </ScrollView>
+        </View>
       </Backdrop>
-    </Modal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    gap: SPACE.sm,
+    marginHorizontal: SPACE.xl,
+    padding: SPACE.xl,
+    paddingBottom: SPACE.md,
     borderWidth: 1,
-    margin: SPACE.xl,
     borderRadius: RADIUS.sheet,
   },
-  content: { gap: SPACE.sm, padding: SPACE.xl, paddingBottom: SPACE.md },
+  words: { gap: SPACE.sm },
   confirm: { marginTop: SPACE.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS } from '../../constants/theme';
+import { GROWTH, RADIUS } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { AppText } from './AppText';
 
@@ -17,7 +17,7 @@ export function CountBadge({
   if (count <= 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors.redFill }, style]}>
-      <AppText variant='tag' color='onFill' maxFontSizeMultiplier={1.2}>
+      <AppText variant='tag' color='onFill' maxFontSizeMultiplier={GROWTH.bar}>
         {count > 99 ? '99+' : count}
       </AppText>
     </View>

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Scroller } from './Scroller';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -21,11 +22,9 @@ export function EmptyState({
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactElement {
   return (
-    <View style={styles.state}>
-      <View style={[styles.halo, { backgroundColor: useColors().accentWash }]}>
-        <Icon name={icon} size={44} color='accentText' />
-      </View>
-      <AppText variant='heading' role='heading' center>
+    <Scroller alwaysBounceVertical={false} contentContainerStyle={styles.state}>
+      <IconDisc icon={icon} size={96} />
+      <AppText variant='heading' role='heading' center style={styles.title}>
         {title}
       </AppText>
       {!!hint && (
@@ -35,7 +34,7 @@ export function EmptyState({
       )}
       {action && <Button {...action} style={styles.action} />}
       {children}
-    </View>
+    </Scroller>
   );
 }
 
@@ -45,15 +44,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.sm,
-    padding: SPACE.xxl,
+    padding: SPACE.xl,
   },
-  halo: {
-    width: 96,
-    height: 96,
-    marginBottom: SPACE.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-  },
+  title: { marginTop: SPACE.sm },
   action: { marginTop: SPACE.md, minWidth: 160 },
 });

@@ -11,7 +11,7 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   detail?: string;
-  /** Cuts the title and the detail to one line each. */
+  /** Cuts the title to one line. */
   oneLine?: boolean;
   icon?: IconName;
   left?: ReactNode;
@@ -34,7 +34,6 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactElement {
-  const lines = oneLine ? 1 : undefined;
   const content = (
     <>
       {left}
@@ -47,18 +46,13 @@ export function ListRow({
         <AppText
           variant='strong'
           color={destructive ? 'redText' : 'text'}
-          numberOfLines={lines}
+          numberOfLines={oneLine ? 1 : undefined}
           style={styles.start}
         >
           {title}
         </AppText>
         {!!detail && (
-          <AppText
-            variant='detail'
-            color='quiet'
-            numberOfLines={lines}
-            style={styles.start}
-          >
+          <AppText variant='detail' color='quiet' style={styles.start}>
             {detail}
           </AppText>
         )}

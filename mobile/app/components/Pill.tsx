@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, SPACE, type ColorName } from '../../constants/theme';
+import { GROWTH, RADIUS, SPACE, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { t } from '../../locales';
 import { AppText } from './AppText';
@@ -42,6 +42,7 @@ export function Pill({
         variant={onPress ? 'label' : 'tag'}
         color={color}
         numberOfLines={1}
+        maxFontSizeMultiplier={GROWTH.bar}
         style={styles.label}
       >
         {label}

@@ -8,6 +8,8 @@ import { Spinner } from './Spinner';
 interface QueryViewProps<Data> {
   query: { data?: Data; error?: unknown; refetch(): unknown };
   empty?: EmptyStateProps & { when(data: Data): boolean };
+  /** One part of a screen, whose failure takes a line and not the whole. */
+  section?: boolean;
   children(data: Data): ReactNode;
 }
 
@@ -15,6 +17,7 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({
   query,
   empty,
+  section,
   children,
 }: QueryViewProps<Data>): ReactElement {
   const { data, error } = query;
@@ -23,8 +26,17 @@ export function QueryView<Data>({
     label: t('common.retry'),
     onPress: () => void query.refetch(),
   };
+  const failure = (
+    <Banner
+      rounded={section}
+      tone='error'
+      text={errorText(error)}
+      action={retry}
+    />
+  );
   if (data === undefined) {
     if (!error) return <Spinner />;
+    if (section) return failure;
     return offline ? (
       <EmptyState
         icon='wifi'
@@ -43,9 +55,7 @@ export function QueryView<Data>({
   }
   return (
     <>
-      {!!error && !offline && (
-        <Banner tone='error' text={errorText(error)} action={retry} />
-      )}
+      {!!error && !offline && failure}
       {empty?.when(data) ? <EmptyState {...empty} /> : children(data)}
     </>
   );

@@ -1,15 +1,11 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACE } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { Scroller } from './Scroller';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** Pads and scrolls the content. Leave it off for a screen with its own list. */
@@ -21,28 +17,20 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
 /** The frame of a screen: safe area, header, offline banner and room for the keyboard. */
 export function Screen({
   title,
-  right,
-  onBack,
   scroll,
   footer,
   children,
+  ...header
 }: PropsWithChildren<ScreenProps>): ReactElement {
   return (
     <SafeAreaView
       style={[styles.fill, { backgroundColor: useColors().background }]}
     >
       <KeyboardAvoidingView behavior='padding' style={styles.fill}>
-        {title !== undefined && (
-          <ScreenHeader title={title} right={right} onBack={onBack} />
-        )}
+        {title !== undefined && <ScreenHeader title={title} {...header} />}
         <OfflineBanner />
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps='handled'
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, TOUCH } from '../../constants/theme';
+import { GROWTH, HEADER_HEIGHT, SPACE, TOUCH } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { t } from '../../locales';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 
 export interface ScreenHeaderProps {
-  title: ReactNode;
+  title: string;
+  /** In front of the title. */
+  picture?: ReactNode;
   /** One action, usually a `RoundButton`. */
   right?: ReactNode;
   /** Replaces going back; null hides the arrow. */
@@ -17,6 +19,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  picture,
   right,
   onBack,
 }: ScreenHeaderProps): ReactElement {
@@ -35,19 +38,16 @@ export function ScreenHeader({
         )}
       </View>
       <View style={styles.middle}>
-        {typeof title === 'string' ? (
-          <AppText
-            variant='heading'
-            role='heading'
-            numberOfLines={1}
-            center
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-        ) : (
-          title
-        )}
+        {picture}
+        <AppText
+          variant='heading'
+          role='heading'
+          numberOfLines={1}
+          maxFontSizeMultiplier={GROWTH.bar}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
       </View>
       <View style={styles.side}>{right}</View>
     </View>
@@ -56,7 +56,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACE.sm,
   },
   title: { flexShrink: 1 },
 });

@@ -1,12 +1,14 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACE } from '../../constants/theme';
+import { GROWTH, RADIUS, SPACE } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { t } from '../../locales';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { Scroller } from './Scroller';
 
 interface SheetProps {
   title: string;
@@ -43,16 +45,16 @@ export function SheetFrame({
         ]}
       >
         <View style={[styles.handle, { backgroundColor: colors.line }]} />
-        <AppText variant='heading' role='heading' center style={styles.title}>
+        <AppText
+          variant='heading'
+          role='heading'
+          center
+          maxFontSizeMultiplier={GROWTH.bar}
+          style={styles.title}
+        >
           {title}
         </AppText>
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps='handled'>
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        {scroll ? <Scroller>{children}</Scroller> : children}
         <View style={styles.footer}>
           {footer}
           <Button variant='plain' label={closeLabel} onPress={onClose} />
@@ -68,16 +70,9 @@ export function Sheet({
 }: PropsWithChildren<SheetProps & { visible: boolean }>): ReactElement | null {
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType='fade'
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
+    <Overlay label={props.title} onClose={props.onClose}>
       <SheetFrame {...props} />
-    </Modal>
+    </Overlay>
   );
 }
 

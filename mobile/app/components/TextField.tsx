@@ -7,7 +7,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { FONT, RADIUS, SPACE } from '../../constants/theme';
+import { FONT, GROWTH, RADIUS, SPACE } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { AppText } from './AppText';
 
@@ -42,7 +42,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.quiet}
           keyboardAppearance={colors.scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={GROWTH.text}
           {...props}
           style={[
             styles.input,
@@ -51,6 +51,7 @@ export function TextField({
               color: props.readOnly ? colors.quiet : colors.text,
               backgroundColor: colors.surface,
               borderColor: error ? colors.redText : colors.line,
+              outlineColor: colors.accent,
             },
             style,
           ]}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { useBirthDateForm } from '../../hooks/useBirthDateForm';
 import { t } from '../../locales';
 import { AppText } from '../components/AppText';
@@ -44,7 +44,7 @@ export function BirthDateScreen({
           />
         ))}
       </View>
-      {problem && <Banner tone='error' text={problem} style={styles.banner} />}
+      {problem && <Banner tone='error' text={problem} rounded />}
       {codeExpired ? (
         <Button
           label={t('account.birth.newCode')}
@@ -61,5 +61,4 @@ export function BirthDateScreen({
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', gap: SPACE.md },
-  banner: { borderRadius: RADIUS.card },
 });

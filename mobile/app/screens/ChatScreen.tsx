@@ -1,14 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/theme';
 import { useShownSparks } from '../../hooks/useCelebration';
 import { useSpark } from '../../hooks/useSparks';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../locales';
 import { useAppStore } from '../../store/hooks';
 import { sparkDropped } from '../../store/sparkList';
-import { AppText } from '../components/AppText';
 import { Avatar } from '../components/Avatar';
 import { ChatMenu } from '../components/chat/ChatMenu';
 import { Conversation } from '../components/chat/Conversation';
@@ -38,22 +35,10 @@ export function ChatScreen({
     navigation.popTo('Sparks');
   }, [gone, focused, navigation, sparkId, store, toast]);
 
-  const title = spark && (
-    <>
-      <Avatar person={spark.other} size={32} style={styles.face} />
-      <AppText
-        variant='heading'
-        role='heading'
-        numberOfLines={1}
-        style={styles.name}
-      >
-        {spark.other.displayName}
-      </AppText>
-    </>
-  );
   return (
     <Screen
-      title={title ?? t('sparks.chat.title')}
+      title={spark?.other.displayName ?? t('sparks.chat.title')}
+      picture={spark && <Avatar person={spark.other} size={32} />}
       right={spark && <ChatMenu spark={spark} />}
     >
       {gone ? (
@@ -66,8 +51,3 @@ export function ChatScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  face: { marginEnd: SPACE.sm },
-  name: { flexShrink: 1 },
-});

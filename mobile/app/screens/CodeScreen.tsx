@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FONT, RADIUS } from '../../constants/theme';
+import { FONT } from '../../constants/theme';
 import { useCodeForm } from '../../hooks/useCodeForm';
 import { t } from '../../locales';
 import { AppText } from '../components/AppText';
@@ -31,7 +31,7 @@ export function CodeScreen({
             label: t('account.code.fill'),
             onPress: () => form.fill(localCode),
           }}
-          style={styles.banner}
+          rounded
         />
       )}
       <FormField
@@ -60,7 +60,6 @@ export function CodeScreen({
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: RADIUS.card, paddingEnd: 0 },
   code: {
     fontFamily: FONT.semibold,
     fontSize: 26,

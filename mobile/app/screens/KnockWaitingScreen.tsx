@@ -12,6 +12,7 @@ import { EmptyState } from '../components/EmptyState';
 import { KnockOutcome } from '../components/knocks/KnockOutcome';
 import { KnockWait } from '../components/knocks/KnockWait';
 import { QueryView } from '../components/QueryView';
+import { ReportSparkButton } from '../components/safety/ReportButton';
 import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../navigation/types';
 
@@ -46,6 +47,15 @@ export function KnockWaitingScreen({
     <Screen
       scroll
       title={t(waiting ? 'knocks.waiting.title' : 'knocks.knock')}
+      right={
+        query.data &&
+        !gone && (
+          <ReportSparkButton
+            person={query.data.to}
+            sparkId={query.data.sparkId}
+          />
+        )
+      }
       footer={
         <Button
           variant='outlined'

@@ -59,7 +59,7 @@ export function KnocksScreen({
         query={inbox}
         empty={{
           when: ({ knocks, joinable }) => !knocks.length && !joinable.length,
-          icon: 'bell-o',
+          icon: 'hand-rock-o',
           title: t('knocks.inbox.emptyTitle'),
           hint: t('knocks.inbox.emptyHint'),
           action: {

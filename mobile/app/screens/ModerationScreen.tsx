@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.xs,
   },
-  tab: { flex: 1 },
+  tab: { flexGrow: 1 },
 });

@@ -4,7 +4,7 @@ import { SPACE } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 import { useParty } from '../../hooks/useParty';
 import { t } from '../../locales';
-import { hoursAndMinutes } from '../../utils/dates';
+import { clockTime } from '../../utils/chatTimes';
 import { AppText } from '../components/AppText';
 import { PartyCountdown } from '../components/party/PartyCountdown';
 import { PartyRoomCard } from '../components/party/PartyRoomCard';
@@ -36,7 +36,7 @@ export function PartyScreen(): ReactElement {
               onRefresh={query.refetch}
               ListHeaderComponent={
                 <AppText variant='detail' color='quiet'>
-                  {t('party.openFor', { time: hoursAndMinutes(msLeft) })}
+                  {t('party.openUntil', { time: clockTime(party.closesAt) })}
                 </AppText>
               }
               renderItem={({ item }) => (

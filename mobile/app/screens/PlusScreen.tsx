@@ -1,6 +1,5 @@
 import type { Subscription } from '@lvm/core';
 import type { ReactElement } from 'react';
-import { useLimits } from '../../hooks/useMe';
 import { useOnline } from '../../hooks/useOnline';
 import { usePlus } from '../../hooks/usePlus';
 import { t } from '../../locales';
@@ -9,6 +8,7 @@ import { billing } from '../../services/billing';
 import { AppText } from '../components/AppText';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
+import { ManagePlus } from '../components/plus/ManagePlus';
 import { PlanPicker } from '../components/plus/PlanPicker';
 import { PlusPerks } from '../components/plus/PlusPerks';
 import { PlusStatus } from '../components/plus/PlusStatus';
@@ -27,22 +27,11 @@ function PlusDetails({
   const mayBuy = status === null || status === 'expired';
   return (
     <>
-      {waiting && <Banner text={t('plus.waiting')} />}
-      <PlusStatus
-        subscription={subscription}
-        limits={useLimits()}
-        busy={busy === 'manage'}
-        onManage={() => manage(subscription)}
-      />
-      {status === null && (
-        <AppText variant='display' role='heading'>
-          {t('plus.headline')}
-        </AppText>
-      )}
-      <PlusPerks />
-      {mayBuy && !onSale && <Banner text={t('plus.notOnSale')} />}
+      {waiting && <Banner rounded text={t('plus.waiting')} />}
+      <PlusStatus subscription={subscription} />
+      {mayBuy && !onSale && <Banner rounded text={t('plus.notOnSale')} />}
       {mayBuy && onSale && (
-        <QueryView query={offers}>
+        <QueryView section query={offers}>
           {data => (
             <PlanPicker
               offers={data}
@@ -53,6 +42,12 @@ function PlusDetails({
           )}
         </QueryView>
       )}
+      <PlusPerks />
+      <ManagePlus
+        subscription={subscription}
+        busy={busy === 'manage'}
+        onManage={() => manage(subscription)}
+      />
       {onSale && (
         <Button
           variant='plain'

@@ -34,7 +34,7 @@ export function ProfileScreen({
       title={t('account.profile.title')}
       footer={
         <>
-          {failure && <Banner tone='error' text={failure} />}
+          {failure && <Banner rounded tone='error' text={failure} />}
           <Button label={t('common.save')} busy={busy} onPress={submit} />
         </>
       }

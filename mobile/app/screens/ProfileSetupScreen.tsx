@@ -26,7 +26,7 @@ export function ProfileSetupScreen(): ReactElement {
       }
       footer={
         <>
-          {failure && <Banner tone='error' text={failure} />}
+          {failure && <Banner rounded tone='error' text={failure} />}
           <Button label={t('common.continue')} busy={busy} onPress={submit} />
         </>
       }

@@ -8,11 +8,11 @@ import {
 } from '../../hooks/useNotificationChoices';
 import { useServerNow } from '../../hooks/useServerNow';
 import { t } from '../../locales';
-import { LEGAL_PAGES, openLegalPage } from '../../services/legal';
+import { asPerson } from '../../utils/asPerson';
 import { formatDate } from '../../utils/dates';
+import { LegalLinks } from '../components/account/LegalLinks';
 import { Avatar } from '../components/Avatar';
 import { Card } from '../components/Card';
-import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { AccountRows } from '../components/safety/AccountRows';
 import { SettingsGroup } from '../components/safety/SettingsGroup';
@@ -30,18 +30,18 @@ function clipStatus(clip: Clip | undefined): string {
 export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
-  const { displayName, clip, plusUntil, role } = useMe();
+  const me = useMe();
+  const { displayName, clip, plusUntil, role } = me;
   const now = new Date(useServerNow(MINUTE_MS));
   const { choices, choose } = useNotificationChoices();
   const leaving = useLeaving();
-  const posterUrl = clip?.status === 'removed' ? undefined : clip?.posterUrl;
 
   return (
     <Screen title={t('safety.settings.title')} scroll>
       <Card flush>
         <ListRow
           chevron
-          left={<Avatar person={{ displayName, posterUrl }} size={56} />}
+          left={<Avatar person={asPerson(me)} size={56} />}
           title={displayName}
           detail={t('safety.settings.editProfile')}
           onPress={() => navigation.navigate('Profile')}
@@ -102,15 +102,7 @@ export function SettingsScreen({
       </SettingsGroup>
 
       <SettingsGroup title={t('safety.settings.about')}>
-        {LEGAL_PAGES.map(page => (
-          <ListRow
-            key={page}
-            role='link'
-            title={t(`safety.settings.legal.${page}`)}
-            right={<Icon name='external-link' size={16} color='quiet' />}
-            onPress={() => void openLegalPage(page)}
-          />
-        ))}
+        <LegalLinks />
       </SettingsGroup>
 
       <SettingsGroup title={t('safety.settings.account')}>

@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useShownSparks } from '../../hooks/useCelebration';
 import { useColors } from '../../hooks/useColors';
+import { useKnockInbox } from '../../hooks/useKnocks';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSparks } from '../../hooks/useSparks';
 import { t } from '../../locales';
@@ -24,6 +25,7 @@ export function SparksScreen({
 }: ScreenProps<'Sparks'>): ReactElement {
   const dispatch = useAppDispatch();
   const query = useSparks();
+  const knocks = useKnockInbox().data?.knocks ?? [];
   const now = useServerNow(MINUTE_MS);
   const [refreshing, setRefreshing] = useState(false);
   useShownSparks(query.data);
@@ -56,6 +58,7 @@ export function SparksScreen({
               <SparkRow
                 spark={item}
                 now={now}
+                knocking={knocks.some(knock => knock.sparkId === item.id)}
                 onPress={() =>
                   navigation.navigate('Chat', { sparkId: item.id })
                 }

@@ -3,9 +3,10 @@ import { t } from '../../locales';
 import { useAppSelector } from '../../store/hooks';
 import { selectTeam } from '../../store/teams';
 import { ShareLinkCard } from '../components/lounge/ShareLinkCard';
+import { ReportSparkButton } from '../components/safety/ReportButton';
 import { Screen } from '../components/Screen';
 import { ActiveTeam } from '../components/teams/ActiveTeam';
-import { ReportPartnerButton } from '../components/teams/ReportPartnerButton';
+import { LeaveTeam } from '../components/teams/LeaveTeam';
 import { TeamFinder } from '../components/teams/TeamFinder';
 import { TeamPowers } from '../components/teams/TeamPowers';
 
@@ -15,11 +16,16 @@ export function TeamScreen(): ReactElement {
     <Screen
       scroll
       title={t('teams.title')}
-      right={team && <ReportPartnerButton partner={team.partner} />}
+      right={
+        team && (
+          <ReportSparkButton person={team.partner} sparkId={team.sparkId} />
+        )
+      }
     >
       {team ? <ActiveTeam key={team.id} team={team} /> : <TeamFinder />}
       <ShareLinkCard />
       <TeamPowers />
+      {team && <LeaveTeam key={`leave ${team.id}`} team={team} />}
     </Screen>
   );
 }

@@ -58,6 +58,11 @@ export const account = {
     discard: 'Discard',
     keep: 'Keep editing',
   },
+  legal: {
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+    'child-safety': 'Child safety standards',
+  },
   terms: {
     title: 'Before you go on camera',
     lead: 'Everyone here agrees to the same few rules.',
@@ -78,9 +83,6 @@ export const account = {
       title: 'Look out for each other',
       detail: 'Clips are screened, and you can Report or Block anyone at once.',
     },
-    termsLink: 'Terms of use',
-    privacyLink: 'Privacy policy',
-    childSafetyLink: 'Child safety standards',
     agree: 'I agree',
     agreed: 'You have agreed to these terms.',
   },

@@ -3,8 +3,7 @@ export const party = {
   startsIn: 'Party Time starts in',
   about:
     'Every night from 20:00 to 23:00, meet new people live, in rooms of up to 8. Come alone or with your Team.',
-  openFor:
-    'Open for another %{time}. Joining turns on your camera and microphone.',
+  openUntil: 'Open until %{time}. Joining turns on your camera and microphone.',
   live: 'LIVE',
   newRoom: 'New room',
   beFirst: 'Be the first one in',

@@ -1,16 +1,18 @@
 export const plus = {
   title: 'Plus',
-  headline: 'Get more with Plus',
+  headline: 'Twice the time to say hello',
+  pitch: 'Plus gives you longer moments, an unlimited Lounge and more Likes.',
+  seconds: '%{seconds}s',
   perks: {
     views: 'Unlimited Lounge',
-    viewsDetail: 'Free is %{free} clips a day.',
+    viewsDetail: 'Instead of %{free} clips a day.',
     moment: '%{plus}-second moments',
     momentDetail:
       'Each clip stays for %{plus} seconds, not %{free}; shorter clips loop. You can record %{plus} seconds too, and free members see the first %{free}.',
     likes: '%{plus} Likes a day',
-    likesDetail: 'Free is %{free}.',
+    likesDetail: 'Instead of %{free}.',
     knocks: '%{plus} Knock Knocks per Spark a day',
-    knocksDetail: 'Free is %{free}.',
+    knocksDetail: 'Instead of %{free}.',
     exposure: 'Shown to %{percent}% more people',
     exposureDetail: 'Your clip comes up more often in the Lounge.',
   },

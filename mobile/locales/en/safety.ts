@@ -51,11 +51,6 @@ export const safety = {
       teams: 'Team Up',
     },
     about: 'About',
-    legal: {
-      terms: 'Terms of use',
-      privacy: 'Privacy',
-      'child-safety': 'Child safety',
-    },
     account: 'Account',
     unsentTitle: 'Sign out now?',
     unsentBody:

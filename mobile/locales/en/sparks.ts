@@ -10,11 +10,12 @@ export const sparks = {
       'When you and someone in the Lounge Like each other, you can chat here.',
     toLounge: 'Go to the Lounge',
     fresh: 'New Spark. Say hello!',
+    knocking: 'Knocked for you',
     yours: 'You: %{body}',
     draft: 'Draft: %{body}',
     unsent: 'Not sent: %{body}',
     unread: { one: '1 unread', other: '%{count} unread' },
-    asTeam: 'Team',
+    asTeam: 'Met as a Team',
   },
   celebration: {
     title: { one: "It's a Spark!", other: '%{count} new Sparks!' },

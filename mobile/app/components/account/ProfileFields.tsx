@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useMe } from '../../../hooks/useMe';
 import type { ProfileForm } from '../../../hooks/useProfileForm';
 import { t } from '../../../locales';
+import { asPerson } from '../../../utils/asPerson';
 import { Avatar } from '../Avatar';
 import { FormField } from '../FormField';
 import { TextField } from '../TextField';
@@ -21,7 +22,7 @@ export function ProfileFields({
   return (
     <>
       <Avatar
-        person={{ displayName, posterUrl: me.clip?.posterUrl }}
+        person={{ ...asPerson(me), displayName }}
         size={80}
         style={styles.avatar}
       />

@@ -1,29 +1,22 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useMe } from '../../../hooks/useMe';
 import { useToast } from '../../../hooks/useToast';
 import { t } from '../../../locales';
 import { useChangeProfileMutation } from '../../../services/api/account';
-import { openLegalPage } from '../../../services/legal';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { IconDisc } from '../IconDisc';
 import { ListRow } from '../ListRow';
 import { Screen } from '../Screen';
+import { LegalLinks } from './LegalLinks';
 
 const RULES = [
   ['adults', 'id-card-o'],
   ['yourself', 'smile-o'],
   ['decent', 'heart-o'],
   ['report', 'flag-o'],
-] as const;
-
-const PAGES = [
-  ['termsLink', 'terms'],
-  ['privacyLink', 'privacy'],
-  ['childSafetyLink', 'child-safety'],
 ] as const;
 
 export function TermsView({ onDecline }: { onDecline(): void }): ReactElement {
@@ -38,7 +31,11 @@ export function TermsView({ onDecline }: { onDecline(): void }): ReactElement {
       title={t('account.terms.title')}
       footer={
         termsAccepted ? (
-          <Banner icon='check-circle' text={t('account.terms.agreed')} />
+          <Banner
+            rounded
+            icon='check-circle'
+            text={t('account.terms.agreed')}
+          />
         ) : (
           <>
             <Button
@@ -62,23 +59,13 @@ export function TermsView({ onDecline }: { onDecline(): void }): ReactElement {
         {RULES.map(([rule, icon]) => (
           <ListRow
             key={rule}
-            icon={icon}
+            left={<IconDisc icon={icon} />}
             title={t(`account.terms.${rule}.title`)}
             detail={t(`account.terms.${rule}.detail`)}
           />
         ))}
       </Card>
-      <View>
-        {PAGES.map(([name, page]) => (
-          <ListRow
-            key={name}
-            role='link'
-            title={t(`account.terms.${name}`)}
-            right={<Icon name='external-link' size={16} color='accentText' />}
-            onPress={() => openLegalPage(page).catch(toast.error)}
-          />
-        ))}
-      </View>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { FONT, SPACE, TOUCH } from '../../../constants/theme';
+import { FONT, GROWTH, SPACE, TOUCH } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { useComposer } from '../../../hooks/useComposer';
 import { t } from '../../../locales';
@@ -40,7 +40,7 @@ export function Composer({ sparkId, onSent }: ComposerProps): ReactElement {
           placeholder={t('sparks.chat.field')}
           placeholderTextColor={colors.quiet}
           keyboardAppearance={colors.scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={GROWTH.text}
           style={[
             styles.input,
             input.style,

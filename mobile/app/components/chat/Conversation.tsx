@@ -1,6 +1,6 @@
 import { MINUTE_MS, type Spark } from '@lvm/core';
 import { useRef, type ReactElement } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { useChat } from '../../../hooks/useChat';
 import { useColors } from '../../../hooks/useColors';
@@ -13,6 +13,7 @@ import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { KnockButton } from '../knocks/KnockButton';
 import { KnockEntry } from '../knocks/KnockEntry';
+import { SCROLL_TAB_INDEX } from '../Scroller';
 import { Spinner } from '../Spinner';
 import { ChatStart } from './ChatStart';
 import { Composer } from './Composer';
@@ -72,7 +73,7 @@ export function Conversation({ spark }: { spark: Spark }): ReactElement {
         ref={list}
         inverted
         testID='timeline'
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        tabIndex={SCROLL_TAB_INDEX}
         data={chat.entries}
         renderItem={({ item }) => (
           <View style={styles.entry}>{draw(item)}</View>

@@ -1,12 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import {
-  AppState,
-  Linking,
-  Platform,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
-import { RADIUS } from '../../../constants/theme';
+import { AppState, Linking, Platform, StyleSheet } from 'react-native';
 import { t } from '../../../locales';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -43,31 +36,32 @@ export function CameraTrouble({
 
   const refused = problem === 'refused';
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <EmptyState
-        icon='video-camera'
-        title={t(`clips.camera.${problem}`)}
-        hint={t(`clips.camera.${problem}Hint`)}
-        action={
-          refused
-            ? { label: t('clips.camera.settings'), onPress: openSettings }
-            : undefined
-        }
-      >
-        {IN_BROWSER && sentToSettings && (
-          <Banner text={t('clips.camera.browserSteps')} style={styles.steps} />
-        )}
-        <Button
-          label={t('clips.camera.again')}
-          variant={refused ? 'plain' : 'filled'}
-          onPress={onRetry}
+    <EmptyState
+      icon='video-camera'
+      title={t(`clips.camera.${problem}`)}
+      hint={t(`clips.camera.${problem}Hint`)}
+      action={
+        refused
+          ? { label: t('clips.camera.settings'), onPress: openSettings }
+          : undefined
+      }
+    >
+      {IN_BROWSER && sentToSettings && (
+        <Banner
+          rounded
+          text={t('clips.camera.browserSteps')}
+          style={styles.steps}
         />
-      </EmptyState>
-    </ScrollView>
+      )}
+      <Button
+        label={t('clips.camera.again')}
+        variant={refused ? 'plain' : 'filled'}
+        onPress={onRetry}
+      />
+    </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  steps: { alignSelf: 'stretch', borderRadius: RADIUS.card },
+  steps: { alignSelf: 'stretch' },
 });

@@ -171,6 +171,7 @@ export function ClipRecorder({
             </View>
           ) : (
             <UploadCard
+              take={take}
               upload={upload}
               onRetry={() => upload.send(take)}
               onRemove={askToRetake}

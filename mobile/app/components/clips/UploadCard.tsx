@@ -9,9 +9,12 @@ import { errorText } from '../../../utils/errors';
 import type { AppNavigation } from '../../navigation/types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
+import { VideoSurface } from './VideoSurface';
 
 interface UploadCardProps {
+  take: string;
   upload: ClipUpload;
   onRetry(): void;
   onRemove(): void;
@@ -19,6 +22,25 @@ interface UploadCardProps {
 
 /** Sending the same recording again would get the same answer. */
 const FINAL = /^CLIP_(INVALID|TOO_)/;
+
+const ignore = (): void => {};
+
+function Thumbnail({ take }: { take: string }): ReactElement {
+  return (
+    <View
+      testID='take-thumbnail'
+      style={[styles.thumbnail, { backgroundColor: useColors().video }]}
+    >
+      <VideoSurface
+        uri={take}
+        loop={false}
+        playing={false}
+        onPicture={ignore}
+        onStopped={ignore}
+      />
+    </View>
+  );
+}
 
 function Progress({ share }: { share: number }): ReactElement {
   const colors = useColors();
@@ -54,6 +76,7 @@ function Progress({ share }: { share: number }): ReactElement {
 }
 
 export function UploadCard({
+  take,
   upload,
   onRetry,
   onRemove,
@@ -62,21 +85,26 @@ export function UploadCard({
   const { error, phase } = upload;
   const retryable = error && !FINAL.test(error.code);
   return (
-    <Card style={styles.card}>
-      {error ? (
-        <View role='alert'>
-          <AppText variant='strong' color='redText'>
-            {errorText(error)}
-          </AppText>
-          {retryable && (
-            <AppText variant='detail' color='quiet'>
-              {t('clips.kept')}
-            </AppText>
+    <Card>
+      <View style={styles.row}>
+        <Thumbnail take={take} />
+        <View style={styles.state}>
+          {error ? (
+            <View role='alert'>
+              <AppText variant='strong' color='redText'>
+                {errorText(error)}
+              </AppText>
+              {retryable && (
+                <AppText variant='detail' color='quiet'>
+                  {t('clips.kept')}
+                </AppText>
+              )}
+            </View>
+          ) : (
+            <Progress share={phase === 'finishing' ? 1 : upload.progress} />
           )}
         </View>
-      ) : (
-        <Progress share={phase === 'finishing' ? 1 : upload.progress} />
-      )}
+      </View>
       {error?.code === 'TERMS_REQUIRED' && (
         <Button
           variant='outlined'
@@ -84,29 +112,28 @@ export function UploadCard({
           onPress={() => navigation.navigate('Terms')}
         />
       )}
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           variant='outlined'
           tone='red'
           label={t('clips.remove')}
           disabled={phase === 'finishing'}
           onPress={onRemove}
-          style={styles.grow}
         />
-        {retryable && (
-          <Button
-            label={t('common.retry')}
-            onPress={onRetry}
-            style={styles.grow}
-          />
-        )}
-      </View>
+        {retryable && <Button label={t('common.retry')} onPress={onRetry} />}
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.md },
+  thumbnail: {
+    width: 42,
+    height: 56,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+  state: { flex: 1, gap: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   grow: { flex: 1 },
   bar: { height: 4, borderRadius: RADIUS.round },

@@ -6,6 +6,7 @@ import { useKnockAnswers, type Answer } from '../../../hooks/useKnockAnswers';
 import { t } from '../../../locales';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 
 export function KnockAnswers({ knock }: { knock: Knock }): ReactElement {
   const { busy, canAcceptAsTeam, answer } = useKnockAnswers(knock);
@@ -19,15 +20,10 @@ export function KnockAnswers({ knock }: { knock: Knock }): ReactElement {
   });
   return (
     <View style={styles.answers}>
-      <View style={styles.row}>
-        <Button {...button('decline')} variant='outlined' style={styles.half} />
-        <Button
-          {...button('accept')}
-          tone='green'
-          icon='video-camera'
-          style={styles.half}
-        />
-      </View>
+      <ButtonRow>
+        <Button {...button('decline')} variant='outlined' />
+        <Button {...button('accept')} tone='green' icon='video-camera' />
+      </ButtonRow>
       {canAcceptAsTeam && <Button {...button('acceptAsTeam')} icon='users' />}
       <AppText variant='detail' color='quiet' center>
         {t('knocks.inbox.goesLive')}
@@ -38,6 +34,4 @@ export function KnockAnswers({ knock }: { knock: Knock }): ReactElement {
 
 const styles = StyleSheet.create({
   answers: { gap: SPACE.sm, padding: SPACE.md },
-  row: { flexDirection: 'row', gap: SPACE.sm },
-  half: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { Spark } from '@lvm/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE, TOUCH } from '../../../constants/theme';
+import { GROWTH, RADIUS, SPACE, TOUCH } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { useKnockQuota } from '../../../hooks/useKnockQuota';
 import { t } from '../../../locales';
@@ -44,7 +44,12 @@ export function KnockButton({ spark }: KnockButtonProps): ReactElement {
           style={[styles.knock, styles.wait, { backgroundColor: surface }]}
         >
           <Icon name='clock-o' size={16} color='quiet' />
-          <AppText variant='label' color='quiet' style={styles.time}>
+          <AppText
+            variant='label'
+            color='quiet'
+            maxFontSizeMultiplier={GROWTH.bar}
+            style={styles.time}
+          >
             {text}
           </AppText>
         </View>

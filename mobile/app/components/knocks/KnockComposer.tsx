@@ -52,7 +52,8 @@ export function KnockComposer({
         <View style={[styles.team, { backgroundColor: glass }]}>
           <SwitchRow
             icon='users'
-            title={t('knocks.recorder.asTeam', {
+            title={t('knocks.recorder.asTeam')}
+            detail={t('knocks.recorder.withPartner', {
               name: team.partner.displayName,
             })}
             value={asTeam}

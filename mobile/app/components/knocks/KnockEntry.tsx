@@ -2,7 +2,7 @@ import type { Knock } from '@lvm/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../../constants/theme';
+import { GROWTH, RADIUS, SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { KNOCK_TICK_MS } from '../../../hooks/useKnocks';
 import { useMe } from '../../../hooks/useMe';
@@ -14,7 +14,8 @@ import type { AppNavigation } from '../../navigation/types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { IconDisc } from '../IconDisc';
+import { Poster } from '../Poster';
 import { JoinKnockButton } from './JoinKnockButton';
 
 function headline(knock: Knock, mine: boolean): string {
@@ -34,23 +35,41 @@ export function KnockEntry({ knock }: { knock: Knock }): ReactElement {
   const state = stateOf(knock, now);
   const myTurn = state === 'waiting' && !mine;
   const accepted = knock.status === 'accepted';
-  const open = knock.status === 'sent' && state !== 'expired';
+  const open =
+    knock.status === 'sent' && state !== 'expired' && state !== 'removed';
   return (
     <Card
       testID='knock-entry'
       style={[styles.entry, mine ? styles.mine : styles.theirs]}
     >
       <View style={styles.row}>
-        <View style={[styles.mark, { backgroundColor: colors.accentWash }]}>
-          <Icon
-            name={accepted ? 'check' : 'video-camera'}
-            size={16}
-            color={accepted ? 'greenText' : open ? 'accentText' : 'quiet'}
+        {open ? (
+          <View style={[styles.still, { backgroundColor: colors.video }]}>
+            <Poster url={knock.posterUrl} />
+            <IconDisc
+              icon='video-camera'
+              size={28}
+              color='onVideo'
+              fill='glass'
+            />
+          </View>
+        ) : (
+          <IconDisc
+            icon={accepted ? 'check' : 'video-camera'}
+            size={36}
+            color={accepted ? 'greenText' : 'quiet'}
+            fill='background'
           />
-        </View>
+        )}
         <View style={styles.text}>
-          <AppText variant='strong'>{headline(knock, mine)}</AppText>
-          <AppText variant='detail' color='quiet'>
+          <AppText variant='strong' maxFontSizeMultiplier={GROWTH.control}>
+            {headline(knock, mine)}
+          </AppText>
+          <AppText
+            variant='detail'
+            color='quiet'
+            maxFontSizeMultiplier={GROWTH.control}
+          >
             {t(`knocks.state.${myTurn ? 'yourTurn' : state}`, {
               timeLeft: timeLeft(knock, now),
             })}
@@ -75,12 +94,13 @@ const styles = StyleSheet.create({
   mine: { alignSelf: 'flex-end' },
   theirs: { alignSelf: 'flex-start' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  mark: {
-    width: 36,
-    height: 36,
+  still: {
+    width: 54,
+    height: 72,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.round,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
   },
   text: { flexShrink: 1 },
 });

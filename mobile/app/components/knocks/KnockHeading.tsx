@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { namesOf } from '../../../utils/names';
 import { AppText } from '../AppText';
-import { Faces } from '../sparks/Faces';
+import { Faces } from '../Faces';
 
 interface KnockHeadingProps {
   people: Person[];
@@ -21,7 +21,9 @@ export function KnockHeading({
     <View style={styles.heading}>
       <Faces people={people} size={44} ring='surface' />
       <View style={styles.text}>
-        <AppText variant='strong'>{namesOf(people)}</AppText>
+        <AppText variant='strong' numberOfLines={2} style={styles.names}>
+          {namesOf(people)}
+        </AppText>
         <AppText variant='detail' color='quiet'>
           {detail}
         </AppText>
@@ -39,4 +41,6 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
   },
   text: { flex: 1 },
+  // A right-to-left name stays beside its picture.
+  names: { textAlign: 'left' },
 });

@@ -2,6 +2,7 @@ import type { Person } from '@lvm/core';
 import { useState, type ReactElement } from 'react';
 import { useBlock } from '../../../hooks/useBlock';
 import { t } from '../../../locales';
+import { Avatar } from '../Avatar';
 import { ListRow } from '../ListRow';
 import { RoundButton } from '../RoundButton';
 import { Sheet } from '../Sheet';
@@ -32,7 +33,7 @@ export function PartyBlockButton({
           <ListRow
             key={person.id}
             destructive
-            icon='ban'
+            left={<Avatar person={person} />}
             title={t('party.blockPerson', { name: person.displayName })}
             onPress={() => {
               setChoosing(false);

@@ -1,14 +1,15 @@
 import type { Room } from '@lvm/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../../constants/theme';
+import { GROWTH, SPACE } from '../../../constants/theme';
 import type { Seating } from '../../../hooks/useParty';
 import { t } from '../../../locales';
 import { namesOf } from '../../../utils/names';
 import { AppText } from '../AppText';
-import { Avatar } from '../Avatar';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
+import { Faces } from '../Faces';
 import { Icon } from '../Icon';
 import { Pill } from '../Pill';
 import { PartyBlockButton } from './PartyBlockButton';
@@ -33,45 +34,46 @@ export function PartyRoomCard({
   return (
     <Card testID='party-room'>
       <View style={styles.row}>
-        <View style={styles.faces}>
-          {people.map(person => (
-            <Avatar
-              key={person.id}
-              person={person}
-              size={36}
-              ring='surface'
-              style={styles.face}
-            />
-          ))}
-          {people.length === 0 && (
+        <View style={styles.grow}>
+          {people.length > 0 ? (
+            <Faces people={people} size={40} ring='surface' />
+          ) : (
             <AppText variant='heading'>{t('party.newRoom')}</AppText>
           )}
         </View>
-        {room.status === 'live' && (
-          <Pill label={t('party.live')} color='onFill' fill='greenFill' />
-        )}
         {people.length > 0 && <PartyBlockButton people={people} />}
       </View>
-      <AppText variant={people.length ? 'strong' : 'body'} numberOfLines={3}>
+      <AppText variant={people.length ? 'strong' : 'body'} style={styles.names}>
         {people.length ? namesOf(people) : t('party.beFirst')}
       </AppText>
       <View style={styles.row}>
+        {room.status === 'live' && (
+          <Pill label={t('party.live')} color='onFill' fill='greenFill' />
+        )}
         <Icon name='users' size={13} color='quiet' />
-        <AppText variant='detail' color='quiet' style={styles.grow}>
+        <AppText
+          variant='detail'
+          color='quiet'
+          maxFontSizeMultiplier={GROWTH.control}
+          style={styles.grow}
+        >
           {t('party.headCount', { taken: capacity - seatsLeft, capacity })}
         </AppText>
-        <AppText variant='detail' color='quiet'>
+        <AppText
+          variant='detail'
+          color='quiet'
+          maxFontSizeMultiplier={GROWTH.control}
+        >
           {t('party.seatsLeft', { count: seatsLeft })}
         </AppText>
       </View>
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           compact
           label={t('party.join')}
           busy={here && !joining.teamId}
           disabled={disabled}
           onPress={() => onJoin({ roomId })}
-          style={styles.grow}
         />
         {teamId && (
           <Button
@@ -81,17 +83,15 @@ export function PartyRoomCard({
             busy={here && !!joining.teamId}
             disabled={disabled}
             onPress={() => onJoin({ roomId, teamId })}
-            style={styles.grow}
           />
         )}
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  faces: { flex: 1, flexDirection: 'row' },
-  face: { marginRight: -SPACE.sm },
+  names: { textAlign: 'left' },
   grow: { flex: 1 },
 });

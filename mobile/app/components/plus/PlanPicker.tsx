@@ -79,9 +79,11 @@ export function PlanPicker({
 }
 
 const styles = StyleSheet.create({
-  plans: { flexDirection: 'row', gap: SPACE.sm },
+  // With large text or long prices the cards wrap, so that no price is broken.
+  plans: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   plan: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '31%',
     gap: 2,
     paddingVertical: SPACE.md,
     paddingHorizontal: 2,

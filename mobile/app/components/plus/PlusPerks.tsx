@@ -1,10 +1,9 @@
 import { FREE, PLUS } from '@lvm/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../../constants/theme';
 import { t } from '../../../locales';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { Card } from '../Card';
+import { IconDisc } from '../IconDisc';
+import { ListRow } from '../ListRow';
 
 const PERKS = [
   ['views', 'film', { free: FREE.viewsPerDay ?? 0 }],
@@ -20,29 +19,15 @@ const PERKS = [
 
 export function PlusPerks(): ReactElement {
   return (
-    <View style={styles.perks}>
+    <Card flush>
       {PERKS.map(([name, icon, numbers]) => (
-        <View key={name} style={styles.perk}>
-          <View style={styles.icon}>
-            <Icon name={icon} size={18} color='goldText' />
-          </View>
-          <View style={styles.words}>
-            <AppText variant='strong'>
-              {t(`plus.perks.${name}`, numbers)}
-            </AppText>
-            <AppText variant='detail' color='quiet'>
-              {t(`plus.perks.${name}Detail`, numbers)}
-            </AppText>
-          </View>
-        </View>
+        <ListRow
+          key={name}
+          left={<IconDisc icon={icon} size={36} color='onGold' fill='gold' />}
+          title={t(`plus.perks.${name}`, numbers)}
+          detail={t(`plus.perks.${name}Detail`, numbers)}
+        />
       ))}
-    </View>
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  perks: { gap: SPACE.md },
-  perk: { flexDirection: 'row', gap: SPACE.md },
-  icon: { width: 24, alignItems: 'center', paddingTop: 2 },
-  words: { flex: 1 },
-});

@@ -1,83 +1,39 @@
-import type { Limits, Subscription } from '@lvm/core';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../../constants/theme';
-import { useColors } from '../../../hooks/useColors';
+import type { Subscription } from '@lvm/core';
+import type { ReactElement } from 'react';
+import { useLimits } from '../../../hooks/useMe';
 import { t } from '../../../locales';
 import { formatDate } from '../../../utils/dates';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { Icon } from '../Icon';
+import { PlusHero } from './PlusHero';
 
-interface PlusStatusProps {
-  subscription: Subscription;
-  limits: Limits;
-  busy: boolean;
-  onManage(): void;
-}
-
+/** Where the member's Plus stands, or what it is for if they never had it. */
 export function PlusStatus({
-  subscription,
-  limits,
-  busy,
-  onManage,
-}: PlusStatusProps): ReactElement | null {
-  const colors = useColors();
-  const [asking, setAsking] = useState(false);
-  const { plan, status, currentPeriodEnd, providerRef } = subscription;
-  if (!plan || !status || !currentPeriodEnd) return null;
-  const date = formatDate(currentPeriodEnd);
-  const running = status === 'active' || status === 'canceled';
+  subscription: { plan, status, currentPeriodEnd },
+}: {
+  subscription: Subscription;
+}): ReactElement {
+  const { likesLeft, likesPerDay } = useLimits();
+  if (!plan || !status || !currentPeriodEnd) {
+    return (
+      <PlusHero title={t('plus.headline')} running={false}>
+        <AppText center>{t('plus.pitch')}</AppText>
+      </PlusHero>
+    );
+  }
   return (
-    <Card style={running && { backgroundColor: colors.goldWash }}>
-      <View style={styles.headline}>
-        <Icon name={running ? 'star' : 'star-o'} size={20} color='goldText' />
-        <AppText variant='title' role='heading'>
-          {t(`plus.status.${status}`)}
-        </AppText>
-      </View>
-      <View>
-        <AppText>
-          {t(`plus.period.${status}`, { plan: t(`plus.plans.${plan}`), date })}
-        </AppText>
-        <AppText>
-          {t('plus.likesToday', {
-            left: limits.likesLeft,
-            limit: limits.likesPerDay,
-          })}
-        </AppText>
-      </View>
-      {providerRef && status !== 'expired' && (
-        <Button
-          compact
-          variant='outlined'
-          tone='gold'
-          busy={busy}
-          label={t(
-            status === 'active' ? 'plus.cancel' : `plus.manage.${status}`
-          )}
-          onPress={status === 'active' ? () => setAsking(true) : onManage}
-        />
-      )}
-      <ConfirmDialog
-        destructive
-        visible={asking}
-        title={t('plus.cancelTitle')}
-        body={t('plus.cancelBody', { date })}
-        confirmLabel={t('plus.cancel')}
-        cancelLabel={t('plus.keep')}
-        onCancel={() => setAsking(false)}
-        onConfirm={() => {
-          setAsking(false);
-          onManage();
-        }}
-      />
-    </Card>
+    <PlusHero
+      title={t(`plus.status.${status}`)}
+      running={status === 'active' || status === 'canceled'}
+    >
+      <AppText center>
+        {t(`plus.period.${status}`, {
+          plan: t(`plus.plans.${plan}`),
+          date: formatDate(currentPeriodEnd),
+        })}
+      </AppText>
+      <AppText variant='label' color='goldText' center>
+        {t('plus.likesToday', { left: likesLeft, limit: likesPerDay })}
+      </AppText>
+    </PlusHero>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-});

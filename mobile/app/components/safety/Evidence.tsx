@@ -1,14 +1,14 @@
 import type { ExcerptLine, QueueItem } from '@lvm/core';
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { t } from '../../../locales';
-import { serverUrl } from '../../../services/server';
+import { inSentence } from '../../../locales/inSentence';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ClipPlayer } from '../clips/ClipPlayer';
+import { Poster } from '../Poster';
 import { Sheet } from '../Sheet';
 
 type Report = NonNullable<QueueItem['report']>;
@@ -21,13 +21,10 @@ function Caption({ text }: { text: string }): ReactElement {
   );
 }
 
-/** Kept off the disk: evidence must not outlive its report on a moderator's phone. */
 function Picture({ url }: { url: string }): ReactElement {
   return (
-    <Image
-      source={serverUrl(url)}
-      accessibilityLabel=''
-      cachePolicy='memory'
+    <Poster
+      url={url}
       contentFit='contain'
       style={[styles.picture, { backgroundColor: useColors().video }]}
     />
@@ -115,7 +112,9 @@ export function Evidence({ item }: { item: QueueItem }): ReactElement {
         text={t(`safety.moderation.${room.stillUrl ? 'still' : 'noStill'}`)}
       />
       <Caption
-        text={t('safety.moderation.roster', { names: room.roster.join(', ') })}
+        text={t('safety.moderation.roster', {
+          names: room.roster.map(inSentence).join(', '),
+        })}
       />
     </View>
   );

@@ -1,7 +1,13 @@
 import type { Spark } from '@lvm/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
@@ -9,11 +15,13 @@ import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales';
 import { celebrated, selectUncelebrated } from '../../../store/celebration';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { asPerson } from '../../../utils/asPerson';
 import { haptics } from '../../../utils/haptics';
 import { namesOf } from '../../../utils/names';
 import type { AppNavigation } from '../../navigation/types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Scroller } from '../Scroller';
 import { SparkMeeting } from './SparkMeeting';
 
 /** With more than this, one button leads to the list. */
@@ -23,10 +31,9 @@ function Celebration({ sparks }: { sparks: Spark[] }): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const dispatch = useAppDispatch();
   const ground = { backgroundColor: useColors().background };
-  const me = useMe();
   const them = sparks.map(spark => spark.other);
   const partner = sparks.find(spark => spark.alongside)?.alongside;
-  const self = { ...me, posterUrl: me.clip?.posterUrl };
+  const self = asPerson(useMe());
   const title = t('sparks.celebration.title', { count: sparks.length });
   const names = namesOf(them);
   const close = (): void => void dispatch(celebrated(sparks.map(s => s.id)));
@@ -35,6 +42,16 @@ function Celebration({ sparks }: { sparks: Spark[] }): ReactElement {
     haptics.success();
     AccessibilityInfo.announceForAccessibility(t('sparks.celebration.heard'));
   }, []);
+
+  // It is no route or modal, so Android's Back would leave the app from under it.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => back.remove();
+  });
 
   return (
     <SafeAreaView
@@ -45,7 +62,7 @@ function Celebration({ sparks }: { sparks: Spark[] }): ReactElement {
       onAccessibilityEscape={close}
       style={[StyleSheet.absoluteFill, styles.cover, ground]}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <Scroller contentContainerStyle={styles.content}>
         <SparkMeeting
           us={partner ? [self, partner] : [self]}
           them={them.slice(0, MAX_FACES)}
@@ -53,7 +70,7 @@ function Celebration({ sparks }: { sparks: Spark[] }): ReactElement {
         <AppText variant='display' role='heading' color='onVideo' center>
           {title}
         </AppText>
-        <AppText center style={styles.words}>
+        <AppText center>
           {partner
             ? t('sparks.celebration.team', {
                 partner: partner.displayName,
@@ -61,6 +78,8 @@ function Celebration({ sparks }: { sparks: Spark[] }): ReactElement {
               })
             : t('sparks.celebration.solo', { names, count: sparks.length })}
         </AppText>
+      </Scroller>
+      <View style={styles.buttons}>
         {sparks.length > MAX_FACES ? (
           <Button
             icon='bolt'
@@ -88,7 +107,7 @@ function Celebration({ sparks }: { sparks: Spark[] }): ReactElement {
           label={t('sparks.celebration.later')}
           onPress={close}
         />
-      </ScrollView>
+      </View>
     </SafeAreaView>
   );
 }
@@ -108,5 +127,9 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     padding: SPACE.xl,
   },
-  words: { marginBottom: SPACE.xl },
+  buttons: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.xl,
+    paddingVertical: SPACE.md,
+  },
 });

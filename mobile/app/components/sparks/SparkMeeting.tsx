@@ -1,4 +1,4 @@
-import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -8,24 +8,21 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { RADIUS } from '../../../constants/theme';
-import { useColors } from '../../../hooks/useColors';
-import { Icon } from '../Icon';
-import { Faces } from './Faces';
+import type { Face } from '../../../utils/asPerson';
+import { Faces } from '../Faces';
+import { Glow } from '../Glow';
+import { IconDisc } from '../IconDisc';
 import { SparkBurst } from './SparkBurst';
 
 const APART = 140;
 const MEET_MS = 260;
 const BURST_MS = 1100;
 
-type People = ComponentProps<typeof Faces>['people'];
-
 /** Two sides slide together, and sparks fly where they meet. */
 export function SparkMeeting(sides: {
-  us: People;
-  them: People;
+  us: Face[];
+  them: Face[];
 }): ReactElement {
-  const colors = useColors();
   const apart = useSharedValue(APART);
   const burst = useSharedValue(0);
   useEffect(() => {
@@ -43,18 +40,17 @@ export function SparkMeeting(sides: {
     transform: [{ translateX: apart.value }],
   }));
   const pop = useAnimatedStyle(() => ({ transform: [{ scale: burst.value }] }));
-  const size = sides.us.length + sides.them.length > 2 ? 76 : 112;
+  const size = sides.us.length + sides.them.length > 2 ? 84 : 124;
 
   return (
     <View style={styles.stage}>
+      <Glow color='accent' size={380} />
       <SparkBurst progress={burst} />
       <Animated.View style={left}>
         <Faces people={sides.us} size={size} ring='onVideo' />
       </Animated.View>
-      <Animated.View
-        style={[styles.bolt, { backgroundColor: colors.gold }, pop]}
-      >
-        <Icon name='bolt' size={28} color='onGold' />
+      <Animated.View style={[styles.bolt, pop]}>
+        <IconDisc icon='bolt' size={52} color='onGold' fill='gold' />
       </Animated.View>
       <Animated.View style={right}>
         <Faces people={sides.them} size={size} ring='onVideo' />
@@ -70,13 +66,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  bolt: {
-    zIndex: 1,
-    width: 52,
-    height: 52,
-    marginHorizontal: -14,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-  },
+  bolt: { zIndex: 1, marginHorizontal: -14 },
 });

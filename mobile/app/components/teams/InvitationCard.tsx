@@ -8,7 +8,9 @@ import { t } from '../../../locales';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
+import { ReportSparkButton } from '../safety/ReportButton';
 
 interface InvitationCardProps {
   invitation: Team;
@@ -16,7 +18,7 @@ interface InvitationCardProps {
 }
 
 export function InvitationCard({
-  invitation: { id, partner },
+  invitation: { id, partner, sparkId },
   actions,
 }: InvitationCardProps): ReactElement {
   const name = partner.displayName;
@@ -27,16 +29,16 @@ export function InvitationCard({
         <AppText variant='heading' style={styles.fill}>
           {t('teams.invitation.received', { name })}
         </AppText>
+        <ReportSparkButton person={partner} sparkId={sparkId} />
       </View>
       <AppText color='quiet'>{t('teams.invitation.terms', { name })}</AppText>
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           variant='outlined'
           label={t('teams.invitation.decline')}
           accessibilityLabel={t('teams.invitation.declineLabel', { name })}
           disabled={actions.busyId !== undefined}
           onPress={() => actions.end(id)}
-          style={styles.fill}
         />
         <Button
           label={t('teams.invitation.accept')}
@@ -44,9 +46,8 @@ export function InvitationCard({
           busy={actions.busyId === id}
           disabled={actions.busyId !== undefined}
           onPress={() => actions.accept(id)}
-          style={styles.fill}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }

@@ -78,7 +78,7 @@ export function PartnerPicker({
   return (
     <>
       <TeamHeading text={t('teams.pick.title')} />
-      <QueryView query={query}>
+      <QueryView section query={query}>
         {() =>
           people.length === 0 ? (
             <AppText color='quiet'>{t('teams.pick.none')}</AppText>

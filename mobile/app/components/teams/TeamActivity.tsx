@@ -9,10 +9,10 @@ import { timeOrDay } from '../../../utils/chatTimes';
 import { namesOf } from '../../../utils/names';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Faces } from '../Faces';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { QueryView } from '../QueryView';
-import { Faces } from '../sparks/Faces';
 import { TeamHeading } from './TeamHeading';
 
 const MARKS = {
@@ -51,7 +51,7 @@ export function TeamActivity({ team }: { team: Team }): ReactElement {
   return (
     <>
       <TeamHeading text={t('teams.activity.title')} />
-      <QueryView query={{ data, error, refetch }}>
+      <QueryView section query={{ data, error, refetch }}>
         {deeds =>
           deeds.length === 0 ? (
             <AppText color='quiet'>{t('teams.activity.none')}</AppText>

@@ -20,7 +20,7 @@ export function TeamFinder(): ReactElement {
       {received.map(team => (
         <InvitationCard key={team.id} invitation={team} actions={actions} />
       ))}
-      <QueryView query={query}>
+      <QueryView section query={query}>
         {all => <PartnerPicker invitations={all} actions={actions} />}
       </QueryView>
     </>

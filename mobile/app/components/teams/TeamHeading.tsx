@@ -3,7 +3,7 @@ import { AppText } from '../AppText';
 
 export function TeamHeading({ text }: { text: string }): ReactElement {
   return (
-    <AppText variant='button' role='heading' aria-level={2}>
+    <AppText variant='heading' role='heading' aria-level={2}>
       {text}
     </AppText>
   );

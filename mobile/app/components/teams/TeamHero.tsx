@@ -1,12 +1,15 @@
 import type { Person } from '@lvm/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../../constants/theme';
+import { RADIUS, SPACE } from '../../../constants/theme';
+import { useColors } from '../../../hooks/useColors';
 import { useMe } from '../../../hooks/useMe';
+import { asPerson } from '../../../utils/asPerson';
 import { AppText } from '../AppText';
-import { Faces } from '../sparks/Faces';
+import { Faces } from '../Faces';
+import { Icon } from '../Icon';
 
-const OPEN_PLACE = { id: 'open', displayName: '+' };
+const FACE = 88;
 
 interface TeamHeroProps {
   /** Without one, their place is shown open. */
@@ -20,16 +23,29 @@ export function TeamHero({
   title,
   hint,
 }: TeamHeroProps): ReactElement {
-  const me = useMe();
-  const self = { ...me, posterUrl: me.clip?.posterUrl };
+  const colors = useColors();
+  const self = asPerson(useMe());
   return (
     <View style={styles.hero}>
       <View style={styles.faces}>
         <Faces
-          people={[self, partner ?? OPEN_PLACE]}
-          size={80}
+          people={partner ? [self, partner] : [self]}
+          size={FACE}
           ring='background'
         />
+        {!partner && (
+          <View
+            style={[
+              styles.open,
+              {
+                borderColor: colors.accent,
+                backgroundColor: colors.accentWash,
+              },
+            ]}
+          >
+            <Icon name='user' size={36} color='accent' />
+          </View>
+        )}
       </View>
       <AppText variant='title' role='heading' center>
         {title}
@@ -43,5 +59,16 @@ export function TeamHero({
 
 const styles = StyleSheet.create({
   hero: { gap: SPACE.xs, padding: SPACE.sm },
-  faces: { alignSelf: 'center', marginBottom: SPACE.sm },
+  faces: { flexDirection: 'row', alignSelf: 'center', marginBottom: SPACE.sm },
+  open: {
+    zIndex: -1,
+    width: FACE,
+    height: FACE,
+    marginStart: -SPACE.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS.round,
+  },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { t } from '../../../locales';
 import { Banner } from '../Banner';
 import { Card } from '../Card';
+import { IconDisc } from '../IconDisc';
 import { ListRow } from '../ListRow';
 import { TeamHeading } from './TeamHeading';
 
@@ -21,7 +22,7 @@ export function TeamPowers(): ReactElement {
         {POWERS.map(({ name, icon }) => (
           <ListRow
             key={name}
-            icon={icon}
+            left={<IconDisc icon={icon} />}
             title={t(`teams.powers.${name}`)}
             detail={t(`teams.powers.${name}Hint`)}
           />

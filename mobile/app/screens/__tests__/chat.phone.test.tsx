@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { aMe, renderScreen, settle } from '../../../testing';
 import { aSpark, sparkPage } from '../../../testing/sparks';
+import { SparkCelebration } from '../../components/sparks/SparkCelebration';
 import { ChatScreen } from '../ChatScreen';
 import { SparksScreen } from '../SparksScreen';
 
@@ -162,3 +164,14 @@ describe('the Sparks list', () => {
     expect(field().props.value).toBe('A draft');
   });
 });
+
+if (Platform.OS === 'android') {
+  it("closes the celebration on Android's Back", async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const app = await renderScreen(SparkCelebration);
+    await app.emit('spark:new', aSpark('Sample Cy'));
+    expect(screen.getByTestId('spark-celebration')).toBeTruthy();
+    act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+    expect(screen.queryByTestId('spark-celebration')).toBeNull();
+  });
+}

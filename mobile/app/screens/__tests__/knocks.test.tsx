@@ -1,11 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lvm/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { usePush } from '../../../hooks/usePush';
 import { LocalPushGateway } from '../../../services/pushGateway';
 import { setServerNow } from '../../../services/serverClock';
 import { selectConsentingKnockId } from '../../../store/knocks';
-import { aMe, aPerson, renderScreen, settle } from '../../../testing';
+import { aMe, aPerson, moveApp, renderScreen, settle } from '../../../testing';
 import { KnockButton } from '../../components/knocks/KnockButton';
 import { KnockRecorderScreen } from '../KnockRecorderScreen';
 import { KnocksScreen } from '../KnocksScreen';
@@ -101,12 +100,9 @@ describe('the waiting screen', () => {
   });
 
   test('stops counting in the background, and does not start again by itself', async () => {
-    const listening = jest.mocked(AppState.addEventListener);
-    listening.mockClear();
     const app = await wait();
     for (const state of ['background', 'active'] as const) {
-      AppState.currentState = state;
-      act(() => listening.mock.calls.forEach(([, tell]) => tell(state)));
+      await moveApp(state);
       expect(app.state()).toEqual([false, false]);
     }
   });

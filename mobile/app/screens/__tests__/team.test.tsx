@@ -93,3 +93,14 @@ it('says when an invitation has gone stale, and removes it', async () => {
   expect(screen.getByText('That invitation is no longer open.')).toBeTruthy();
   expect(screen.queryByText('Sample Bo invited you')).toBeNull();
 });
+
+it("reports a partner in the Team's Spark, though the list does not hold it", async () => {
+  const app = await renderScreen(TeamScreen, {
+    me: aMe({ team: { ...team, sparkId: 'spark' } }),
+    routes: { 'GET /v1/sparks': sparkPage() },
+  });
+  await press('Report Sample Bo');
+  expect(app.navigated).toMatchObject([
+    { name: 'Report', params: { contextType: 'message', contextId: 'spark' } },
+  ]);
+});

@@ -1,13 +1,13 @@
-import type { Person } from '@lvm/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ColorName } from '../../../constants/theme';
-import { Avatar } from '../Avatar';
+import type { ColorName } from '../../constants/theme';
+import type { Face } from '../../utils/asPerson';
+import { Avatar } from './Avatar';
 
 const OVERLAP = 0.3;
 
 interface FacesProps {
-  people: Pick<Person, 'id' | 'displayName' | 'posterUrl'>[];
+  people: Face[];
   size: number;
   ring: ColorName;
 }

@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Modal } from 'react-native';
+
+interface OverlayProps {
+  label: string;
+  onClose(): void;
+}
+
+/** A see-through window above the whole app, for a sheet or a dialog. */
+export function Overlay({
+  label,
+  onClose,
+  children,
+}: PropsWithChildren<OverlayProps>): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType='fade'
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
