@@ -31,10 +31,10 @@ export const untilPlaying = page =>
     .toBe(1);
 
 /** Drags the picture up, as a finger does. */
-export async function swipe(page) {
+export async function swipe(page, steps = 4) {
   await page.mouse.move(150, 520);
   await page.mouse.down();
-  await page.mouse.move(150, 240, { steps: 4 });
+  await page.mouse.move(150, 240, { steps });
   await page.mouse.up();
 }
 

@@ -112,7 +112,8 @@ listen({
   effect: async () => {
     stocker?.stop();
     stocker = undefined;
-    await clipShelf.clear();
+    // A page served over plain HTTP has no shelf.
+    await clipShelf.clear().catch(() => {});
   },
 });
 

@@ -11,7 +11,7 @@ export const lounge = {
     team: 'Team',
     plus: 'Plus',
   },
-  age: 'Age %{age}',
+  nameAndAge: '%{name}, age %{age}',
   ring: {
     one: '%{action}, 1 second left',
     other: '%{action}, %{count} seconds left',
@@ -22,7 +22,7 @@ export const lounge = {
   report: 'Report',
   reportOrBlock: 'Report or block',
   mute: 'Mute',
-  unmute: 'Turn sound on',
+  unmute: 'Unmute',
   like: {
     label: 'Like, %{count} left',
     done: 'Liked',
@@ -31,7 +31,10 @@ export const lounge = {
     needsClipTitle: 'Record your clip first',
     needsClipBody: 'People need to see you before they can Like you back.',
   },
-  wait: { long: '%{hours} h %{minutes} min', short: '%{minutes} min' },
+  wait: {
+    long: '%{hours}\u00a0h\u00a0%{minutes}\u00a0min',
+    short: '%{minutes}\u00a0min',
+  },
   record: 'Record my clip',
   getPlus: 'Get Plus',
   ownClip: {

@@ -1,32 +1,48 @@
 import { PLUS } from '@lvm/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/theme';
+import { useColors } from '../../../hooks/useColors';
 import { useLimits } from '../../../hooks/useMe';
 import { useResetWait } from '../../../hooks/useResetWait';
 import { t } from '../../../locales';
 import type { AppNavigation } from '../../navigation/types';
-import { Banner } from '../Banner';
+import { Tappable } from '../Tappable';
+import { VideoText } from './VideoText';
 
+/** Says, beside the disabled Like button, what ran out and when it returns. */
 export function LikeLimitNotice(): ReactElement {
   const navigation = useNavigation<AppNavigation>();
+  const ground = { backgroundColor: useColors().surface };
   const { likesPerDay } = useLimits();
   const wait = useResetWait();
-  const getPlus = {
-    label: t('lounge.getPlus'),
-    onPress: () => navigation.navigate('Plus'),
-  };
   return (
-    <Banner
-      icon='heart'
-      text={t('lounge.like.limit', { count: likesPerDay, wait })}
-      action={likesPerDay < PLUS.likesPerDay ? getPlus : undefined}
-      style={styles.notice}
-    />
+    <View role='status' style={[styles.notice, ground]}>
+      <VideoText variant='label' style={styles.text}>
+        {t('lounge.like.limit', { count: likesPerDay, wait })}
+      </VideoText>
+      {likesPerDay < PLUS.likesPerDay && (
+        <Tappable
+          onPress={() => navigation.navigate('Plus')}
+          style={styles.action}
+        >
+          <VideoText variant='label' color='goldText'>
+            {t('lounge.getPlus')}
+          </VideoText>
+        </Tappable>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: RADIUS.card, paddingEnd: SPACE.xs },
+  notice: {
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.card,
+  },
+  text: { flex: 1, paddingVertical: SPACE.sm },
+  action: { justifyContent: 'center' },
 });

@@ -1,13 +1,16 @@
 import type { Moment } from '@lvm/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { FONT, SPACE } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { t } from '../../../locales';
-import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Pill } from '../Pill';
 import { TeamBadge } from '../teams/TeamBadge';
 import { RAIL_WIDTH } from './RailButton';
+import { VideoText } from './VideoText';
+
+/** A longer name is set smaller, so that it shows whole. */
+const SHORT_NAME = 16;
 
 interface MomentCaptionProps {
   moment: Moment;
@@ -20,9 +23,9 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
       <View style={styles.icon}>
         <Icon name={icon} size={13} color='onVideo' />
       </View>
-      <AppText color='onVideo' numberOfLines={3} style={styles.shrinks}>
+      <VideoText numberOfLines={2} style={styles.shrinks}>
         {text}
-      </AppText>
+      </VideoText>
     </View>
   );
 }
@@ -31,6 +34,8 @@ export function MomentCaption({
   moment: { author, team },
   style,
 }: MomentCaptionProps): ReactElement {
+  const size =
+    author.displayName.length > SHORT_NAME ? styles.medium : styles.large;
   return (
     <View style={[styles.caption, style]}>
       {author.sample && (
@@ -42,26 +47,19 @@ export function MomentCaption({
         />
       )}
       {team && <TeamBadge partner={team.partner} />}
-      <View style={styles.line}>
-        <AppText
-          role='heading'
-          variant='display'
-          color='onVideo'
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={[styles.large, styles.shrinks]}
-        >
+      <VideoText
+        accessibilityLabel={t('lounge.nameAndAge', {
+          name: author.displayName,
+          age: author.age,
+        })}
+        numberOfLines={3}
+        style={[styles.line, size]}
+      >
+        <VideoText role='heading' variant='display' style={size}>
           {author.displayName}
-        </AppText>
-        <AppText
-          color='onVideo'
-          accessibilityLabel={t('lounge.age', { age: author.age })}
-          maxFontSizeMultiplier={1.3}
-          style={[styles.large, styles.age]}
-        >
-          {author.age}
-        </AppText>
-      </View>
+        </VideoText>
+        {`  ${author.age}`}
+      </VideoText>
       {!!author.gender && <Fact icon='user' text={author.gender} />}
       {!!author.interest && <Fact icon='commenting' text={author.interest} />}
     </View>
@@ -74,9 +72,9 @@ const styles = StyleSheet.create({
     paddingStart: SPACE.lg,
     paddingEnd: RAIL_WIDTH + SPACE.lg,
   },
-  line: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
+  line: { textAlign: 'left' },
+  medium: { fontSize: 20, lineHeight: 26 },
   large: { fontSize: 26, lineHeight: 32 },
-  age: { fontFamily: FONT.regular },
   tag: { alignSelf: 'flex-start' },
   fact: { flexDirection: 'row', gap: SPACE.sm },
   icon: { width: 14, paddingTop: SPACE.xs, alignItems: 'center' },

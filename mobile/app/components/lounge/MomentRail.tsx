@@ -5,7 +5,6 @@ import type { MomentControl } from '../../../hooks/useMoment';
 import type { MomentLike } from '../../../hooks/useMomentLike';
 import { t } from '../../../locales';
 import { Icon } from '../Icon';
-import { RoundButton } from '../RoundButton';
 import { LikeButton } from './LikeButton';
 import { RailButton } from './RailButton';
 
@@ -23,15 +22,21 @@ export function MomentRail({
 }: MomentRailProps): ReactElement {
   const { soundHeld } = control;
   const { muted } = control.deck;
+  const sound = t(muted ? 'lounge.unmute' : 'lounge.mute');
   return (
     <View style={styles.rail}>
-      <RoundButton
-        icon={muted ? 'volume-off' : 'volume-up'}
-        label={t(muted ? 'lounge.unmute' : 'lounge.mute')}
+      <RailButton
+        label={sound}
+        caption={sound}
         fill={soundHeld ? 'accentFill' : 'glass'}
-        color='onVideo'
         onPress={control.toggleSound}
-      />
+      >
+        <Icon
+          name={muted ? 'volume-off' : 'volume-up'}
+          size={19}
+          color='onVideo'
+        />
+      </RailButton>
       <RailButton
         label={t('lounge.reportOrBlock')}
         caption={t('lounge.report')}
@@ -52,5 +57,5 @@ export function MomentRail({
 }
 
 const styles = StyleSheet.create({
-  rail: { alignItems: 'center', gap: SPACE.md, pointerEvents: 'box-none' },
+  rail: { alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' },
 });

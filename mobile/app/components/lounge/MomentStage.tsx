@@ -35,7 +35,8 @@ export function MomentStage({
 }: MomentStageProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const insets = useSafeAreaInsets();
-  const [footHeight, setFootHeight] = useState(insets.bottom + SPACE.xl);
+  const paddingBottom = insets.bottom + SPACE.lg;
+  const [footHeight, setFootHeight] = useState(paddingBottom + SPACE.md);
   const like = useMomentLike(front);
   const active = attended && !like.askingForClip;
   const control = useMoment(front.clipId, active);
@@ -66,17 +67,19 @@ export function MomentStage({
           onPress={control.togglePause}
         />
       </HomeBar>
-      <View style={styles.middle}>
-        <MomentRail control={control} like={like} onReport={report} />
-      </View>
-      <View
-        onLayout={({ nativeEvent: { layout } }) =>
-          setFootHeight(last => layout.height || last)
-        }
-        style={[styles.foot, { paddingBottom: insets.bottom + SPACE.md }]}
-      >
-        {like.likesLeft === 0 && <LikeLimitNotice />}
-        <DuoSwitch />
+      <View style={styles.foot}>
+        <View
+          onLayout={({ nativeEvent: { layout } }) =>
+            setFootHeight(last => layout.height || last)
+          }
+          style={[styles.aside, { paddingBottom }]}
+        >
+          {like.likesLeft === 0 && <LikeLimitNotice />}
+          <DuoSwitch />
+        </View>
+        <View style={[styles.rail, { paddingBottom }]}>
+          <MomentRail control={control} like={like} onReport={report} />
+        </View>
       </View>
       <ConfirmDialog
         visible={like.askingForClip}
@@ -95,17 +98,18 @@ export function MomentStage({
 }
 
 const styles = StyleSheet.create({
-  middle: {
+  foot: {
     flex: 1,
+    flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    paddingEnd: SPACE.sm,
     pointerEvents: 'box-none',
   },
-  foot: {
+  aside: {
+    flex: 1,
     gap: SPACE.sm,
     paddingTop: SPACE.md,
-    paddingHorizontal: SPACE.md,
+    paddingStart: SPACE.md,
     pointerEvents: 'box-none',
   },
+  rail: { paddingHorizontal: SPACE.xs, pointerEvents: 'box-none' },
 });

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH, type ColorName } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
-import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
+import { VideoText } from './VideoText';
 
 export const RAIL_WIDTH = 72;
 
@@ -32,6 +32,12 @@ export function RailButton({
     height: size,
     backgroundColor: colors[fill],
   };
+  // The upper buttons stand above the scrim. On the web, these count only in one object.
+  const shadow = {
+    textShadowColor: colors.video,
+    textShadowRadius: 3,
+    textShadowOffset: { width: 0, height: 1 },
+  };
   return (
     <Tappable
       aria-label={label}
@@ -40,23 +46,15 @@ export function RailButton({
       style={styles.button}
     >
       <View style={[styles.disc, disc]}>{children}</View>
-      <AppText
-        variant='tag'
-        color='onVideo'
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={[styles.caption, { textShadowColor: colors.video }]}
-      >
+      <VideoText variant='tag' numberOfLines={1} style={shadow}>
         {caption}
-      </AppText>
+      </VideoText>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   button: { width: RAIL_WIDTH, alignItems: 'center', gap: SPACE.xs },
-  // The upper buttons stand above the scrim.
-  caption: { textShadowRadius: 4, textShadowOffset: { width: 0, height: 1 } },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

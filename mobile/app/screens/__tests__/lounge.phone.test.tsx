@@ -9,7 +9,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { useReducedMotion } from 'react-native-reanimated';
 import { forgetSession } from '../../../store/sessionActions';
-import { aMe, aPerson, renderScreen, settle } from '../../../testing';
+import { aMe, aPerson, moveApp, renderScreen, settle } from '../../../testing';
 import { players } from '../../../testing/fakeVideo';
 import { ProgressRing } from '../../components/ProgressRing';
 import { LoungeScreen } from '../LoungeScreen';
@@ -84,11 +84,6 @@ async function pass(ms) {
 }
 
 beforeEach(() => {
-  // These tests count seconds, so real time must not add any.
-  jest.useRealTimers();
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
   onNetwork('wifi');
   // Drawing the ring frame by frame is slow here, so one test alone does.
   useReducedMotion.mockReturnValue(true);
@@ -222,6 +217,15 @@ describe('the players', () => {
     await skip(3);
     await act(async () => reused.land());
     expect(playing()[0].uri).toMatch(/clip2/);
+  });
+
+  it('are silent in the background, where the moment waits', async () => {
+    await openLounge(moments(2));
+    await moveApp('background');
+    await pass(30_000);
+    expect(playing()).toEqual([]);
+    await moveApp('active');
+    expect([onScreen(), playing()]).toEqual(['Sample 0', [players[0]]]);
   });
 
   it('are released on another screen, and the moment picks up where it was', async () => {
