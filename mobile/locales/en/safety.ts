@@ -58,7 +58,7 @@ export const safety = {
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
     deleteBody:
-      'Your Sparks and Team end now, and your clips, messages and Likes are erased within 30 days. This cannot be undone.\n\nA Plus subscription keeps renewing until you cancel it in your app store.',
+      'This cannot be undone. A Plus subscription keeps renewing until you cancel it in your app store.\n\nYour Sparks and Team end now, and your clips, messages and Likes are erased within 30 days.',
     deleteConfirm: 'Delete for good',
     deleted: 'Your account was deleted.',
   },

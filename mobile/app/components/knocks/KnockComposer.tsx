@@ -1,11 +1,11 @@
 import { CLIP, type Knock, type Spark } from '@lvm/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../../constants/theme';
-import { useColors } from '../../../hooks/useColors';
+import { SPACE } from '../../../constants/theme';
 import { useKnockQuota } from '../../../hooks/useKnockQuota';
 import { useKnockSend } from '../../../hooks/useKnockSend';
 import { t } from '../../../locales';
+import { Card } from '../Card';
 import { ClipRecorder } from '../clips/ClipRecorder';
 import { Pill } from '../Pill';
 import { SwitchRow } from '../SwitchRow';
@@ -34,7 +34,6 @@ export function KnockComposer({
   onClose,
 }: KnockComposerProps): ReactElement {
   const { team, asTeam, setAsTeam, send } = useKnockSend(spark);
-  const { glass } = useColors();
   return (
     <ClipRecorder
       kind='knock'
@@ -49,7 +48,7 @@ export function KnockComposer({
     >
       <QuotaLine spark={spark} />
       {team && (
-        <View style={[styles.team, { backgroundColor: glass }]}>
+        <Card flush>
           <SwitchRow
             icon='users'
             title={t('knocks.recorder.asTeam')}
@@ -59,7 +58,7 @@ export function KnockComposer({
             value={asTeam}
             onChange={setAsTeam}
           />
-        </View>
+        </Card>
       )}
     </ClipRecorder>
   );
@@ -72,5 +71,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.sm,
   },
-  team: { alignSelf: 'stretch', borderRadius: RADIUS.card },
 });

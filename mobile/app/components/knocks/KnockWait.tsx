@@ -1,7 +1,7 @@
 import type { Knock } from '@lvm/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../../constants/theme';
+import { GROWTH, RADIUS, SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import type { KnockConsent } from '../../../hooks/useKnockConsent';
 import { t } from '../../../locales';
@@ -60,10 +60,14 @@ export function KnockWait({ knock, consent }: KnockWaitProps): ReactElement {
       <View style={styles.status}>
         <Avatar person={knock.to} size={48} ring='accent' />
         <View role='status' style={styles.text}>
-          <AppText variant='strong'>
+          <AppText variant='strong' maxFontSizeMultiplier={GROWTH.control}>
             {t(`knocks.waiting.${step}`, { name })}
           </AppText>
-          <AppText variant='detail' color='quiet'>
+          <AppText
+            variant='detail'
+            color='quiet'
+            maxFontSizeMultiplier={GROWTH.control}
+          >
             {t(`knocks.waiting.${hint}`)}
           </AppText>
         </View>
