@@ -19,10 +19,6 @@ interface SocketData {
   sessionId: string;
 }
 
-export function memberIdOf(socket: Socket): string {
-  return (socket.data as SocketData).memberId;
-}
-
 /** Serves the socket commands of the wire contract: access, rate, input and order. */
 export function serveSockets(
   platform: Platform,
@@ -50,7 +46,7 @@ export function serveSockets(
     input: unknown,
     turn: Promise<unknown> | undefined
   ): Promise<unknown> {
-    await platform.limit(COMMAND_RATE, memberIdOf(socket));
+    await platform.limit(COMMAND_RATE, (socket.data as SocketData).memberId);
     const handle = handlers.get(name);
     if (!handle) throw new Refusal('INVALID_INPUT', 'There is no such event.');
     const parsed = commands[name as CommandName].payload.safeParse(input);

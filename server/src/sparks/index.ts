@@ -5,7 +5,6 @@ export {
   otherIn,
   sparkOf,
   touchSpark,
-  type ActiveSpark,
 } from './active';
 export { endSpark, endSparksOf } from './end';
 export { readSparks, toSpark } from './list';
