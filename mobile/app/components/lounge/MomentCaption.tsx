@@ -1,10 +1,11 @@
 import type { Moment } from '@lvm/core';
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { t } from '../../../locales';
 import { Icon, type IconName } from '../Icon';
 import { Pill } from '../Pill';
+import { Scrim } from '../Scrim';
 import { TeamBadge } from '../teams/TeamBadge';
 import { RAIL_WIDTH } from './RailButton';
 import { VideoText } from './VideoText';
@@ -14,7 +15,8 @@ const SHORT_NAME = 16;
 
 interface MomentCaptionProps {
   moment: Moment;
-  style?: StyleProp<ViewStyle>;
+  /** The height of what lies over the foot of the screen. */
+  clearance: number;
 }
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -30,41 +32,45 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   );
 }
 
-export function MomentCaption({
+/** Who this is, on a scrim. */
+export const MomentCaption = memo(function MomentCaption({
   moment: { author, team },
-  style,
+  clearance,
 }: MomentCaptionProps): ReactElement {
   const size =
     author.displayName.length > SHORT_NAME ? styles.medium : styles.large;
   return (
-    <View style={[styles.caption, style]}>
-      {author.sample && (
-        <Pill
-          label={t('common.sample')}
-          fill='gold'
-          color='onGold'
-          style={styles.tag}
-        />
-      )}
-      {team && <TeamBadge partner={team.partner} />}
-      <VideoText
-        accessibilityLabel={t('lounge.nameAndAge', {
-          name: author.displayName,
-          age: author.age,
-        })}
-        numberOfLines={3}
-        style={[styles.line, size]}
-      >
-        <VideoText role='heading' variant='display' style={size}>
-          {author.displayName}
+    <>
+      <Scrim edge='bottom' height={clearance + 240} />
+      <View style={[styles.caption, { marginBottom: clearance }]}>
+        {author.sample && (
+          <Pill
+            label={t('common.sample')}
+            fill='gold'
+            color='onGold'
+            style={styles.tag}
+          />
+        )}
+        {team && <TeamBadge partner={team.partner} />}
+        <VideoText
+          accessibilityLabel={t('lounge.nameAndAge', {
+            name: author.displayName,
+            age: author.age,
+          })}
+          numberOfLines={3}
+          style={[styles.line, size]}
+        >
+          <VideoText role='heading' variant='display' style={size}>
+            {author.displayName}
+          </VideoText>
+          {`  ${author.age}`}
         </VideoText>
-        {`  ${author.age}`}
-      </VideoText>
-      {!!author.gender && <Fact icon='user' text={author.gender} />}
-      {!!author.interest && <Fact icon='commenting' text={author.interest} />}
-    </View>
+        {!!author.gender && <Fact icon='user' text={author.gender} />}
+        {!!author.interest && <Fact icon='commenting' text={author.interest} />}
+      </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   caption: {

@@ -1,9 +1,13 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 /** A clip's first frame, which lies behind its video. */
-export function MomentPoster({ uri }: { uri: string }): ReactElement {
+export const MomentPoster = memo(function MomentPoster({
+  uri,
+}: {
+  uri: string;
+}): ReactElement {
   // Once it is up, its file may come and go without a blink.
   const [shown, setShown] = useState<string>();
   return (
@@ -16,4 +20,4 @@ export function MomentPoster({ uri }: { uri: string }): ReactElement {
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

@@ -9,7 +9,6 @@ import type { DeckControl } from '../../../hooks/useMoment';
 import { serverUrl } from '../../../services/server';
 import { useAppSelector } from '../../../store/hooks';
 import type { HeldMoment } from '../../../store/loungeState';
-import { Scrim } from '../Scrim';
 import { MomentCaption } from './MomentCaption';
 import { MomentPoster } from './MomentPoster';
 import { MomentVideo } from './MomentVideo';
@@ -22,7 +21,6 @@ interface MomentSlideProps {
   height: number;
   inFront: boolean;
   mayHoldPlayer: boolean;
-  /** The height of what lies over the foot of the screen. */
   clearance: number;
   control: DeckControl;
 }
@@ -78,10 +76,7 @@ export function MomentSlide({
           />
         )}
       </View>
-      <Scrim edge='bottom' height={clearance + 240} />
-      {moment && (
-        <MomentCaption moment={moment} style={{ marginBottom: clearance }} />
-      )}
+      {moment && <MomentCaption moment={moment} clearance={clearance} />}
     </Animated.View>
   );
 }
