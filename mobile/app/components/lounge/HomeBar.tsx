@@ -8,6 +8,7 @@ import { useLimits, useMe } from '../../../hooks/useMe';
 import { useUnreadCount } from '../../../hooks/useSparks';
 import { useTeamInviteCount } from '../../../hooks/useTeam';
 import { t } from '../../../locales';
+import { asPerson } from '../../../utils/asPerson';
 import type { AppNavigation } from '../../navigation/types';
 import { Avatar } from '../Avatar';
 import { Pill } from '../Pill';
@@ -24,10 +25,9 @@ interface HomeBarProps {
 // Both rows are memoised, since the stage is drawn again several times in a swipe.
 const MemberRow = memo(function MemberRow({ fill }: HomeBarProps) {
   const { navigate } = useNavigation<AppNavigation>();
-  const { displayName, clip } = useMe();
+  const me = useMe();
   const plus = useLimits().viewsLeft === null;
   const look = { fill, color: 'onVideo' } as const;
-  const posterUrl = clip?.status === 'removed' ? undefined : clip?.posterUrl;
   return (
     <View style={styles.row}>
       <Tappable
@@ -35,7 +35,7 @@ const MemberRow = memo(function MemberRow({ fill }: HomeBarProps) {
         onPress={() => navigate('Profile')}
       >
         <Avatar
-          person={{ displayName, posterUrl }}
+          person={asPerson(me)}
           size={TOUCH}
           ring={plus ? 'gold' : 'onVideo'}
         />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../../locales';
 import { useAppSelector } from '../../../store/hooks';
@@ -57,11 +57,11 @@ export function NoMoment(props: NoMomentProps): ReactElement {
   return (
     <>
       <HomeBar fill='surface' />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <View style={[styles.content, { paddingBottom }]}>
         <Reason {...props} />
-      </ScrollView>
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -2,8 +2,7 @@ import { FREE, PLUS } from '@lvm/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../../constants/theme';
-import { useColors } from '../../../hooks/useColors';
+import { SPACE } from '../../../constants/theme';
 import { useResetWait } from '../../../hooks/useResetWait';
 import { t } from '../../../locales';
 import type { AppNavigation } from '../../navigation/types';
@@ -11,6 +10,8 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
+import { IconDisc } from '../IconDisc';
+import { Scroller } from '../Scroller';
 
 const GAINS: [IconName, string][] = [
   ['play-circle', t('lounge.upsell.clips')],
@@ -35,12 +36,11 @@ const GAINS: [IconName, string][] = [
 
 export function PlusUpsell(): ReactElement {
   const navigation = useNavigation<AppNavigation>();
-  const colors = useColors();
   const wait = useResetWait();
   return (
-    <View testID='plus-upsell' style={styles.upsell}>
-      <View style={[styles.halo, { backgroundColor: colors.goldWash }]}>
-        <Icon name='star' size={40} color='gold' />
+    <Scroller testID='plus-upsell' contentContainerStyle={styles.upsell}>
+      <View style={styles.halo}>
+        <IconDisc icon='star' size={88} color='gold' fill='goldWash' />
       </View>
       <View style={styles.words}>
         <AppText variant='title' role='heading' color='onVideo' center>
@@ -68,7 +68,7 @@ export function PlusUpsell(): ReactElement {
         label={t('lounge.getPlus')}
         onPress={() => navigation.navigate('Plus')}
       />
-    </View>
+    </Scroller>
   );
 }
 
@@ -79,14 +79,7 @@ const styles = StyleSheet.create({
     gap: SPACE.lg,
     padding: SPACE.xl,
   },
-  halo: {
-    width: 88,
-    height: 88,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-  },
+  halo: { alignItems: 'center' },
   words: { gap: SPACE.xs },
   gain: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   icon: { width: 20, alignItems: 'center' },

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { useMe } from '../../../hooks/useMe';
@@ -7,6 +7,7 @@ import { useShareLink } from '../../../hooks/useShareLink';
 import { t } from '../../../locales';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
 import { ConfirmDialog } from '../ConfirmDialog';
 
@@ -37,21 +38,19 @@ export function ShareLinkCard(): ReactElement {
           >
             {link}
           </AppText>
-          <View style={styles.actions}>
+          <ButtonRow>
             <Button
               icon='share-alt'
               label={t('lounge.share.send')}
               onPress={send}
-              style={styles.action}
             />
             <Button
               variant='outlined'
               icon='clone'
               label={t('lounge.share.copy')}
               onPress={copy}
-              style={styles.action}
             />
-          </View>
+          </ButtonRow>
           <Button
             compact
             variant='plain'
@@ -88,6 +87,4 @@ export function ShareLinkCard(): ReactElement {
 
 const styles = StyleSheet.create({
   link: { padding: SPACE.md, borderRadius: RADIUS.control },
-  actions: { flexDirection: 'row', gap: SPACE.sm },
-  action: { flex: 1 },
 });
