@@ -2,7 +2,7 @@ import type { Ring } from '@lvm/core';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE } from '../../../constants/theme';
+import { GROWTH, SPACE } from '../../../constants/theme';
 import { t } from '../../../locales';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
@@ -34,14 +34,14 @@ export function RingBanner({
       <View style={styles.row}>
         <Avatar person={ring.from} size={48} ring='green' />
         <View style={styles.fill}>
-          <AppText
-            variant='strong'
-            maxFontSizeMultiplier={1.5}
-            style={styles.words}
-          >
+          <AppText variant='strong' maxFontSizeMultiplier={GROWTH.control}>
             {text}
           </AppText>
-          <AppText variant='detail' color='quiet' maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant='detail'
+            color='quiet'
+            maxFontSizeMultiplier={GROWTH.control}
+          >
             {t('live.ring.hint')}
           </AppText>
         </View>
@@ -71,6 +71,4 @@ const styles = StyleSheet.create({
   banner: { position: 'absolute', start: SPACE.md, end: SPACE.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   fill: { flex: 1 },
-  // The sentence is English, even when it begins with a right-to-left name.
-  words: { writingDirection: 'ltr' },
 });

@@ -1,7 +1,7 @@
 import type { Room } from '@lvm/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../../constants/theme';
+import { GROWTH, SPACE } from '../../../constants/theme';
 import { t } from '../../../locales';
 import { AppText } from '../AppText';
 import { Pill } from '../Pill';
@@ -17,11 +17,19 @@ export function RoomHeader({ room, onReport }: RoomHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.words}>
-        <AppText variant='heading' role='heading' maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant='heading'
+          role='heading'
+          maxFontSizeMultiplier={GROWTH.bar}
+        >
           {t(`live.kind.${kind}`)}
         </AppText>
         <Pill label={t('live.tag')} fill='greenFill' color='onFill' />
-        <AppText variant='detail' color='quiet' maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant='detail'
+          color='quiet'
+          maxFontSizeMultiplier={GROWTH.bar}
+        >
           {t('live.seats', { taken: capacity - seatsLeft, capacity })}
         </AppText>
       </View>

@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Room } from '@lvm/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, Platform, ScrollView, StyleSheet } from 'react-native';
-import { RADIUS, SPACE } from '../../../constants/theme';
+import { GROWTH, RADIUS, SPACE } from '../../../constants/theme';
 import { useServerNow } from '../../../hooks/useServerNow';
 import type { RoomVisit } from '../../../hooks/useVisit';
 import { t } from '../../../locales';
@@ -64,7 +64,7 @@ function Hint({ text }: { text: string }): ReactElement {
       variant='detail'
       color='quiet'
       center
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={GROWTH.bar}
       style={styles.notice}
     >
       {text}

@@ -6,6 +6,7 @@ import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales';
 import { cameraFacing, Capture } from '../../../services/live/capture';
 import { webRtc } from '../../../services/live/webRtc';
+import { asPerson } from '../../../utils/asPerson';
 import { Avatar } from '../Avatar';
 import { VideoView } from './VideoView';
 
@@ -30,7 +31,7 @@ export function SelfView(): ReactElement {
       aria-label={t('live.selfView')}
       style={[styles.view, { backgroundColor: useColors().surface }]}
     >
-      <Avatar person={{ ...me, posterUrl: me.clip?.posterUrl }} size={96} />
+      <Avatar person={asPerson(me)} size={96} />
       {stream && <VideoView stream={stream} mirror />}
     </View>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../../constants/theme';
+import { GROWTH, RADIUS, SPACE } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { t } from '../../../locales';
 import type { TileModel } from '../../../utils/tiles';
@@ -10,8 +10,6 @@ import { Icon } from '../Icon';
 import { VideoView } from './VideoView';
 import type { VideoHandle } from './videoViewProps';
 
-/** Larger words would cover the face. A screen reader is given them all. */
-const TEXT_SCALE = 1.3;
 /** From this height on, a tile has room for a large picture. */
 const ROOMY = 190;
 /** Below this height, a note takes the picture's place. */
@@ -57,7 +55,7 @@ export function Tile({ tile, videoRef }: TileProps): ReactElement {
           color='quiet'
           center
           numberOfLines={2}
-          maxFontSizeMultiplier={TEXT_SCALE}
+          maxFontSizeMultiplier={GROWTH.bar}
         >
           {note}
         </AppText>
@@ -70,7 +68,7 @@ export function Tile({ tile, videoRef }: TileProps): ReactElement {
           variant='tag'
           color='onVideo'
           numberOfLines={1}
-          maxFontSizeMultiplier={TEXT_SCALE}
+          maxFontSizeMultiplier={GROWTH.bar}
           style={[styles.name, { backgroundColor: colors.glass }]}
         >
           {name}

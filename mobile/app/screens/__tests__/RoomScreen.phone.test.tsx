@@ -3,11 +3,11 @@ import {
   phone,
   webRtcModule,
 } from '../../../testing/nativeWebRtc';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import { aMe, aPerson, settle } from '../../../testing';
+import { aMe, aPerson, moveApp, settle } from '../../../testing';
 import { aRoom, aSeat, renderRoom, sentAs } from '../../../testing/rooms';
 
 jest.mock('react-native-view-shot', () => ({
@@ -53,12 +53,6 @@ async function enter(live = true) {
   const app = await renderRoom(me, room, live);
   await relay(app);
   return app;
-}
-
-async function setAppState(state) {
-  const calls = jest.mocked(AppState.addEventListener).mock.calls;
-  act(() => calls.at(-1)[1](state));
-  await settle();
 }
 
 beforeEach(() => {
@@ -119,15 +113,15 @@ it('opens no device before the tap, nor after leaving while being asked', async 
 
 it('turns the camera off in the background, and on again only if it was on', async () => {
   const app = await enter();
-  await setAppState('background');
+  await moveApp('background');
   expect(devices()).toEqual(['microphone']);
   expect(sentAs(app, 'room:devices').at(-1)).toMatchObject({ camera: false });
-  await setAppState('active');
+  await moveApp('active');
   expect(devices()).toEqual(['microphone', 'user']);
 
   await press('Turn camera off');
-  await setAppState('background');
-  await setAppState('active');
+  await moveApp('background');
+  await moveApp('active');
   expect(devices()).toEqual(['microphone']);
 });
 
@@ -136,8 +130,8 @@ it('asks once for the camera, though the question sends the app to the backgroun
   let answer;
   phone.allowed = new Promise(resolve => (answer = resolve));
   await press('Turn camera on');
-  await setAppState('background');
-  await setAppState('active');
+  await moveApp('background');
+  await moveApp('active');
   answer(true);
   await settle();
   expect(webRtcModule.getUserMedia).toHaveBeenCalledTimes(1);
