@@ -45,6 +45,10 @@ async function expectCut(guests, listener, speaker, kind, witness) {
     .toBe(0);
 }
 
+/** Of the current link alone: an earlier handshake may have been tried again. */
+const isDropped = ({ session, peer }) =>
+  session.seen('live:reset').some(({ linkId }) => linkId === peer.link.linkId);
+
 const dropOf = guest =>
   guest.session.next(
     'live:reset',
@@ -284,10 +288,10 @@ describe('bad input costs only its sender', () => {
     const pids = await relayPids();
     await talkUntil([ana, bo], () => {
       misbehave(cy);
-      return cy.session.seen('live:reset').length > 0;
+      return isDropped(cy);
     });
     await hear(guests, bo, ana);
-    expect(ana.session.seen('live:reset')).toEqual([]);
+    expect(isDropped(ana)).toBe(false);
     expect(await relayPids()).toEqual(pids);
   });
 });
