@@ -1,6 +1,6 @@
+import { useNavigationState } from '@react-navigation/native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useState } from 'react';
-import { AppState } from 'react-native';
 import { api } from '../services/api/base';
 import { createRoomMedia } from '../services/live';
 import { markTabInRoom } from '../services/live/tabs';
@@ -8,6 +8,7 @@ import { Visit, type VisitState } from '../services/live/visit';
 import { selectSocketConnected } from '../store/connection';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { seenInRoom, stayEnded } from '../store/live';
+import { useForeground } from './useForeground';
 
 export const STAY_NOTED_EVERY_MS = 3000;
 
@@ -26,10 +27,17 @@ function useAwake(awake: boolean): void {
   }, [awake, tag]);
 }
 
+/** A link can open another screen over the room; Report is only a sheet on it. */
+function useInView(): boolean {
+  const top = useNavigationState(({ routes }) => routes.at(-1)?.name);
+  return useForeground() && (top === 'Room' || top === 'Report');
+}
+
 /** Sits in the room for as long as the caller is mounted. */
 export function useVisit(roomId: string): RoomVisit | undefined {
   const dispatch = useAppDispatch();
   const connected = useAppSelector(selectSocketConnected);
+  const inView = useInView();
   const [current, setCurrent] = useState<RoomVisit>();
   const visit = current?.visit;
   const seated = current?.state.seated;
@@ -39,20 +47,16 @@ export function useVisit(roomId: string): RoomVisit | undefined {
   useEffect(() => (seated ? markTabInRoom() : undefined), [seated]);
 
   useEffect(() => {
-    const opened: Visit = new Visit(roomId, createRoomMedia(), state =>
-      setCurrent({ visit: opened, state })
+    const opened = new Visit(roomId, createRoomMedia(), changed =>
+      setCurrent({ visit: changed, state: changed.state })
     );
-    const watch = AppState.addEventListener('change', state =>
-      opened.setInBackground(state === 'background')
-    );
-    opened.setInBackground(AppState.currentState === 'background');
     return () => {
-      watch.remove();
       opened.leave();
       dispatch(stayEnded(roomId));
     };
   }, [roomId, dispatch]);
 
+  useEffect(() => visit?.setInBackground(!inView), [visit, inView]);
   useEffect(() => visit?.setConnected(connected), [visit, connected]);
 
   useEffect(() => {

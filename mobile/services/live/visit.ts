@@ -50,7 +50,7 @@ export class Visit {
   constructor(
     private readonly roomId: string,
     private readonly media: RoomMedia,
-    private readonly changed: (state: VisitState) => void
+    private readonly changed: (visit: Visit) => void
   ) {
     media.onChange(state => this.mediaChanged(state));
     media.onMemberDropped(id =>
@@ -65,6 +65,7 @@ export class Visit {
       }),
       () => media.leave(),
     ];
+    changed(this);
   }
 
   setConnected(connected: boolean): void {
@@ -208,6 +209,6 @@ export class Visit {
 
   private set(change: Partial<VisitState>): void {
     this.state = { ...this.state, ...change };
-    this.changed(this.state);
+    this.changed(this);
   }
 }

@@ -3,7 +3,7 @@ import {
   phone,
   webRtcModule,
 } from '../../../testing/nativeWebRtc';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -123,6 +123,16 @@ it('turns the camera off in the background, and on again only if it was on', asy
   await moveApp('background');
   await moveApp('active');
   expect(devices()).toEqual(['microphone']);
+});
+
+it('turns the camera off while another screen covers the room', async () => {
+  const app = await enter();
+  act(() => app.navigation.navigate('Above'));
+  await settle();
+  expect(devices()).toEqual(['microphone']);
+  act(() => app.navigation.goBack());
+  await settle();
+  expect(devices()).toEqual(['microphone', 'user']);
 });
 
 it('asks once for the camera, though the question sends the app to the background', async () => {
