@@ -185,18 +185,16 @@ it('settles all that fell due before the clock answers, however much', async () 
       ...some({ ...person, status: 'suspended', suspendedUntil: due }),
       ...some({ ...person, status: 'deleted', deletedAt: now }),
     ]);
-  await server.db
-    .insert(clips)
-    .values(
-      some({
-        ownerId: moderator.id,
-        kind: 'knock',
-        status: 'removed',
-        durationSec: 1,
-        sampleName: 'city',
-        purgeAt: due,
-      })
-    );
+  await server.db.insert(clips).values(
+    some({
+      ownerId: moderator.id,
+      kind: 'knock',
+      status: 'removed',
+      durationSec: 1,
+      sampleName: 'city',
+      purgeAt: due,
+    })
+  );
   await server.advance(SAFETY.reportableMs);
   expect(
     await rowsOf(`select distinct status from users where display_name = 'Due'`)
