@@ -7,15 +7,21 @@ export interface Toast {
   tone: 'info' | 'error';
 }
 
+const MOST_WAITING = 2;
+
 const slice = createSlice({
   name: 'toast',
-  initialState: { current: null as Toast | null },
+  initialState: { current: null as Toast | null, waiting: [] as Toast[] },
   reducers: {
+    /** Waits its turn: after a reconnection, news and refusals come together. */
     toastShown(state, { payload }: PayloadAction<Toast>) {
-      state.current = payload;
+      const { current, waiting } = state;
+      if (!current || current.text === payload.text) state.current = payload;
+      else if (!waiting.some(({ text }) => text === payload.text))
+        state.waiting = [...waiting, payload].slice(-MOST_WAITING);
     },
     toastHidden(state) {
-      state.current = null;
+      state.current = state.waiting.shift() ?? null;
     },
   },
 });

@@ -233,7 +233,7 @@ describe('the recorder', () => {
         clip: { ...CLIP, ...change },
       };
       await app.emit('me:changed', {});
-      await settle(500);
+      await settle(2500);
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });
