@@ -139,10 +139,9 @@ test('a room outlasts a dead relay, a lost connection and a closed app', async (
   const { anaPage, benPage } = await meet(server, openAs);
 
   await test.step('the relay dies', async () => {
-    const [pid] = await relayPids();
+    const [pid] = relayPids();
     process.kill(pid, 'SIGKILL');
-    const successors = async () =>
-      (await relayPids()).filter(next => next !== pid);
+    const successors = () => relayPids().filter(next => next !== pid);
     await expect.poll(successors).toHaveLength(1);
     await expectMoving(anaPage, BEN);
     await expectMoving(benPage, ANA);

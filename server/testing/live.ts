@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { subscribe } from 'node:diagnostics_channel';
 import { execa } from 'execa';
 import { transact } from '../src/platform/transact';
 import { openSparkTime, ring } from '../src/rooms';
@@ -17,8 +18,18 @@ export async function makeSparkTime(server, a, b) {
   });
 }
 
-/** The process ids of a server's relays. */
-export async function relayPids(serverPid = process.pid) {
+const children = [];
+subscribe('child_process', (started: any) => children.push(started.process));
+
+/** The process ids of the running relays that this process started. */
+export const relayPids = () =>
+  children
+    .filter(child => child.exitCode === null && child.signalCode === null)
+    .filter(child => child.spawnargs.some(arg => arg.includes('relay.child')))
+    .map(child => child.pid);
+
+/** The same for a server in a process of its own. */
+export async function relayPidsOf(serverPid) {
   const search = ['-P', `${serverPid}`, '-f', 'relay.child'];
   const { stdout } = await execa('pgrep', search, { reject: false });
   return stdout.split('\n').filter(Boolean).map(Number);

@@ -8,12 +8,13 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { execa, execaSync } from 'execa';
+import { execa } from 'execa';
 import getPort from 'get-port';
 import pg from 'pg';
 import which from 'which';
 
 const DEBIAN = '/usr/lib/postgresql';
+const NOBODY = { uid: 65534, gid: 65534 };
 
 /** The folder that holds PostgreSQL's server programs, if they are installed. */
 export function findPostgres() {
@@ -30,8 +31,7 @@ export async function startPostgres({ durable = false } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'lvm-postgres-'));
   const port = await getPort();
   // PostgreSQL refuses to run as root.
-  const id = flag => Number(execaSync('id', [flag, 'nobody']).stdout);
-  const user = process.getuid?.() === 0 ? { uid: id('-u'), gid: id('-g') } : {};
+  const user = process.getuid?.() === 0 ? NOBODY : {};
   if (user.uid) chownSync(folder, user.uid, user.gid);
   const run = (program, ...args) =>
     execa(join(bin, program), ['-D', folder, ...args], {

@@ -57,7 +57,7 @@ const dropOf = guest =>
 
 describe('who is forwarded', () => {
   it('starts no relay before a room needs one', async () => {
-    expect(await relayPids()).toEqual([]);
+    expect(relayPids()).toEqual([]);
   });
 
   it('carries everyone to everyone else, and nobody to themselves', async () => {
@@ -285,14 +285,14 @@ describe('bad input costs only its sender', () => {
   ])('drops a member who sends %s', async (_name, misbehave) => {
     const { guests } = await openRoom(3);
     const [ana, bo, cy] = guests;
-    const pids = await relayPids();
+    const pids = relayPids();
     await talkUntil([ana, bo], () => {
       misbehave(cy);
       return isDropped(cy);
     });
     await hear(guests, bo, ana);
     expect(isDropped(ana)).toBe(false);
-    expect(await relayPids()).toEqual(pids);
+    expect(relayPids()).toEqual(pids);
   });
 });
 
@@ -302,13 +302,13 @@ describe('a relay process', () => {
     ['hangs', 'SIGSTOP'],
   ])('is replaced when it %s, and its rooms return', async (_name, signal) => {
     const { guests, roomId } = await openRoom();
-    const [pid] = await relayPids();
+    const [pid] = relayPids();
     process.kill(pid, signal);
     for (const guest of guests) {
       expect(await guest.session.next('live:reset')).toEqual({ roomId });
       await guest.relink();
     }
     await hear(guests, guests[0], guests[1]);
-    expect(await relayPids()).toEqual([expect.toSatisfy(next => next !== pid)]);
+    expect(relayPids()).toEqual([expect.toSatisfy(next => next !== pid)]);
   });
 });

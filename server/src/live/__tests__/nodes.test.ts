@@ -1,7 +1,13 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { apiClient } from '../../../testing/client';
-import { goLive, hear, makeSparkTime, relayPids } from '../../../testing/live';
+import {
+  goLive,
+  hear,
+  makeSparkTime,
+  relayPids,
+  relayPidsOf,
+} from '../../../testing/live';
 import { createDatabase, hasPostgres } from '../../../testing/postgres';
 import { startServerProcess } from '../../../testing/process';
 import { hasRedis, startRedis } from '../../../testing/redis';
@@ -45,8 +51,8 @@ describe.skipIf(!hasPostgres || !hasRedis)('two nodes', () => {
 
     await hear(guests, ana, bo);
     await hear(guests, cy, ana);
-    expect(await relayPids()).toEqual([]);
-    const [relay] = await relayPids(doomed.pid);
+    expect(relayPids()).toEqual([]);
+    const [relay] = await relayPidsOf(doomed.pid);
     expect(isRunning(relay)).toBe(true);
 
     await doomed.halt();
@@ -58,6 +64,6 @@ describe.skipIf(!hasPostgres || !hasRedis)('two nodes', () => {
     guests.push(...back);
     await hear(back, back[0], back[1]);
     await hear(back, back[1], back[0]);
-    expect(await relayPids()).toHaveLength(1);
+    expect(relayPids()).toHaveLength(1);
   });
 });
