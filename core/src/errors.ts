@@ -22,6 +22,7 @@ export const ERROR_STATUS = {
   NO_TEAM: 409,
   NOT_ENOUGH_SEATS: 409,
   ROOM_CLOSED: 409,
+  SEAT_MOVED: 409,
   PARTY_CLOSED: 403,
   BAD_RECEIPT: 400,
   /** Not a refusal: the server failed, and the call may be repeated. */

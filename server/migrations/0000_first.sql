@@ -195,6 +195,7 @@ CREATE TABLE "room_members" (
 	"team_id" uuid,
 	"state" text NOT NULL,
 	"socket_id" text,
+	"visit_id" uuid,
 	"microphone" boolean DEFAULT false NOT NULL,
 	"camera" boolean DEFAULT false NOT NULL,
 	"taken_at" timestamp (3) with time zone NOT NULL,

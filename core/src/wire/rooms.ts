@@ -94,7 +94,15 @@ const InRoom = z.object({ roomId: Id });
 
 export const roomCommands = {
   /** Enters, or returns after a drop. Takes a solo seat if none is held. */
-  'room:join': { payload: InRoom, answer: Room },
+  'room:join': {
+    payload: InRoom.extend({
+      /** Made by the device, one for each stay in a room. */
+      visitId: Id.optional(),
+      /** A return that nobody tapped: it never takes the seat from another visit. */
+      returning: z.boolean().optional(),
+    }),
+    answer: Room,
+  },
   /** Leaves, or turns down a ring and any seat held with it. */
   'room:leave': { payload: InRoom, answer: Empty },
   /** A seat starts with both off, and keeps them across a drop. */

@@ -25,6 +25,7 @@ export const errors = {
   NO_TEAM: 'That Team has ended.',
   NOT_ENOUGH_SEATS: 'Not enough seats',
   ROOM_CLOSED: 'That room has closed.',
+  SEAT_MOVED: 'You moved to another room or device',
   PARTY_CLOSED: 'Party Time is closed. It runs from 20:00 to 23:00.',
   BAD_RECEIPT: "That purchase couldn't be verified.",
 } satisfies Record<ErrorCode | 'OFFLINE', string>;

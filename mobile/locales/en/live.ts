@@ -1,3 +1,5 @@
+import { errors } from './errors';
+
 export const live = {
   kind: { sparkTime: 'Spark Time', party: 'Party Time' },
   tag: 'LIVE',
@@ -43,7 +45,7 @@ export const live = {
   },
   ended: {
     closed: 'This room has closed',
-    moved: 'You moved to another room or device',
+    moved: errors.SEAT_MOVED,
     removed: 'You are no longer in this room',
     timeout: 'The connection was lost',
     left: 'You left the room',

@@ -1,6 +1,7 @@
 import { ROOM, type Room, type ServerEvents } from '@lvm/core';
 import { backoffMs } from '../../utils/backoff';
 import { errorCode, isTransient, type ApiError } from '../../utils/errors';
+import { newId } from '../../utils/newId';
 import { socket } from '../socket';
 import {
   NO_MEDIA,
@@ -38,6 +39,7 @@ export class Visit {
     facing: 'user',
     inBackground: false,
   };
+  private readonly id = newId();
   private readonly cleanUps: (() => void)[];
   private wantsCamera = false;
   private cameraRequests = 0;
@@ -133,7 +135,11 @@ export class Visit {
     if (awayMs > ROOM.reconnectMs) return this.giveUp();
     this.askedForSeat = true;
     try {
-      const room = await socket.send('room:join', { roomId: this.roomId });
+      const room = await socket.send('room:join', {
+        roomId: this.roomId,
+        visitId: this.id,
+        returning: this.droppedAt !== undefined,
+      });
       if (attempt !== this.attempt) return;
       clearTimeout(this.lapse);
       this.droppedAt = undefined;
@@ -143,7 +149,9 @@ export class Visit {
       this.tellDevices();
     } catch (error) {
       if (attempt !== this.attempt) return;
-      if (!isTransient(error)) return this.end(errorCode(error));
+      const code = errorCode(error);
+      if (code === 'SEAT_MOVED') return this.end('moved');
+      if (!isTransient(error)) return this.end(code);
       this.timer = setTimeout(
         () => void this.enter(attempt, failures + 1),
         backoffMs(failures + 1)

@@ -60,7 +60,7 @@ function registerCommands({ command, platform }: Api): void {
 
   command('room:join', async ({ member, payload, socket }) => {
     const room = await transact(platform, [member.id], tx =>
-      enter(tx, tx.actor(member.id).id, payload.roomId, socket)
+      enter(tx, tx.actor(member.id).id, payload, socket)
     );
     watchForDrop(socket, member.id);
     return room;

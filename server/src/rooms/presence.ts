@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Socket } from 'socket.io';
 import { after } from '../platform/clock';
 import type { Tx } from '../platform/platform';
-import { found } from '../platform/refusal';
+import { found, Refusal } from '../platform/refusal';
 import { solo } from '../profiles/duo';
 import { roomMembers, type SeatRow } from '../schema';
 import { lockRooms, publish, showOut } from './lifecycle';
@@ -27,9 +27,14 @@ async function changeSeat(
 export async function enter(
   tx: Tx,
   userId: string,
-  roomId: string,
+  { roomId, visitId, returning }: CommandPayload<'room:join'>,
   socket: Socket
 ): Promise<Room> {
+  const isElsewhere = (seat: SeatRow): boolean =>
+    seat.state !== 'held' && seat.visitId !== visitId;
+  if (returning && (await seatsOf(tx, [userId])).some(isElsewhere)) {
+    throw new Refusal('SEAT_MOVED', 'You moved to another room or device.');
+  }
   const room = await lockRoomFor(tx, roomId, [userId]);
   await takeSeats(tx, room, solo(userId));
   const seats = await openSeats(tx, [roomId]);
@@ -40,6 +45,7 @@ export async function enter(
   await changeSeat(tx, seat, {
     state: 'present',
     socketId: socket.id,
+    visitId: visitId ?? null,
     joinedAt: seat.joinedAt ?? tx.now,
     expiresAt: after(tx.now, ROOM.reconnectMs),
   });

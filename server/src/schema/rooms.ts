@@ -56,6 +56,7 @@ export const roomMembers = pgTable(
     teamId: uuid(),
     state: text({ enum: ['held', 'present', 'reconnecting'] }).notNull(),
     socketId: text(),
+    visitId: uuid(),
     microphone: boolean().notNull().default(false),
     camera: boolean().notNull().default(false),
     takenAt: time().notNull(),

@@ -85,6 +85,19 @@ it('says why a seat was refused', async () => {
   expect(screen.getByText('Not enough seats')).toBeVisible();
 });
 
+it('gives way after a drop to the device that the member moved to', async () => {
+  const app = await renderRoom(me, aRoom([aSeat(me)]), true);
+  await app.goOffline();
+  app.emitter.answer('room:join', () => ({ code: 'SEAT_MOVED', message: '' }));
+  await app.goOnline();
+  const [first, second] = sentAs(app, 'room:join');
+  expect(first.returning).toBe(false);
+  expect(second).toEqual({ ...first, returning: true });
+  expect(screen.getByText('You moved to another room or device')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Rejoin' })).toBeVisible();
+  expect(sentAs(app, 'room:leave')).toEqual([]);
+});
+
 it('does not free the seat that another device has taken over', async () => {
   const room = aRoom([aSeat(me)]);
   const app = await renderRoom(me, room, true);

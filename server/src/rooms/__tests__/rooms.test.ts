@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@lvm/core';
 import { describe, expect, test } from 'vitest';
 import { codeOf } from '../../../testing/client';
@@ -197,6 +198,27 @@ describe('rooms', () => {
     await partyRoom(server, [a]);
     expect((await tablet.next('room:out')).reason).toBe('moved');
     expect(await states(server, id)).toEqual({ [b.id]: 'present' });
+  });
+
+  test('a device that returns by itself leaves the member where they went', async () => {
+    await nextEvening();
+    const { a, b, id: roomId } = await sparkTime();
+    await enter(b, roomId);
+    const visit = { roomId, visitId: randomUUID() };
+    const comeBack = async () =>
+      (await a.connect()).send('room:join', { ...visit, returning: true });
+    await (await a.connect()).send('room:join', visit);
+    await expect(comeBack()).resolves.toMatchObject({ id: roomId });
+
+    const tablet = await enter(a, roomId);
+    expect(await codeOf(comeBack())).toBe('SEAT_MOVED');
+    const devices = { roomId, microphone: true, camera: true };
+    await expect(tablet.send('room:devices', devices)).resolves.toEqual({});
+
+    const partyId = await partyRoom(server, [a]);
+    await enter(a, partyId);
+    expect(await codeOf(comeBack())).toBe('SEAT_MOVED');
+    expect(await states(server, partyId)).toEqual({ [a.id]: 'present' });
   });
 
   test('Spark Time admits the pair and those invited, up to six', async () => {
