@@ -10,8 +10,7 @@ export const PAIRING_HEADERS: Record<string, string> = PAIRING_SECRET
   ? { 'x-pairing-secret': PAIRING_SECRET }
   : {};
 
-export function serverHeaders(): Record<string, string> {
-  const token = sessionToken();
+export function serverHeaders(token = sessionToken()): Record<string, string> {
   return {
     ...PAIRING_HEADERS,
     ...(token && { authorization: `Bearer ${token}` }),

@@ -4,9 +4,10 @@ import { api } from '../services/api/base';
 import {
   clearCredentials,
   saveCredentials,
+  sessionToken,
   sessionUserId,
 } from '../services/credentials';
-import { serverHeaders, serverUrl } from '../services/server';
+import { keepSignOut, tellSignOuts } from '../services/signOuts';
 import { signedIn, signedOut } from './events';
 import { meReceived } from './session';
 import type { AppThunk } from '.';
@@ -29,13 +30,12 @@ export const forgetSession = (): AppThunk<Promise<void>> => async dispatch => {
   await Promise.all(cleared);
 };
 
-/** Signs out at once; the server is told if it can be reached. */
-export const signOut = (): AppThunk<Promise<void>> => dispatch => {
-  fetch(serverUrl('/v1/auth/sign-out'), {
-    method: 'POST',
-    headers: serverHeaders(),
-  }).catch(() => {});
-  return dispatch(forgetSession());
+/** Signs out at once; the server is told as soon as it can be reached. */
+export const signOut = (): AppThunk<Promise<void>> => async dispatch => {
+  const token = sessionToken();
+  if (!token) return;
+  await Promise.all([keepSignOut(token), dispatch(forgetSession())]);
+  void tellSignOuts();
 };
 
 export const refreshMe = (): AppThunk => dispatch => {

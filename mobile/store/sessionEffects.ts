@@ -4,6 +4,7 @@ import { accountApi } from '../services/api/account';
 import { api } from '../services/api/base';
 import { sessionToken } from '../services/credentials';
 import { serverNow, setServerNow } from '../services/serverClock';
+import { tellSignOuts } from '../services/signOuts';
 import { socket } from '../services/socket';
 import { dropAllTakes } from '../services/takes';
 import { deviceTimeZone } from '../utils/deviceTimeZone';
@@ -16,7 +17,7 @@ import { selectGate, selectMe } from './session';
 import { forgetSession, refreshMe } from './sessionActions';
 import { showError } from './toast';
 
-const { me, changeProfile } = accountApi.endpoints;
+const { me, changeProfile, service } = accountApi.endpoints;
 const clockSet = serverEvent('clock:set');
 
 listen({
@@ -59,6 +60,8 @@ listen({
     if (error && isTransient(error)) reportedZone = undefined;
   },
 });
+
+listen({ matcher: service.matchFulfilled, effect: tellSignOuts });
 
 // A recording must not wait for whoever signs in next.
 listen({ actionCreator: signedOut, effect: dropAllTakes });

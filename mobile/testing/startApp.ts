@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { connect } from '../services/connect';
 import { clearCredentials } from '../services/credentials';
@@ -36,6 +37,7 @@ afterEach(async () => {
   }
   await settle();
   await clearCredentials();
+  await SecureStore.deleteItemAsync('signOuts');
   await AsyncStorage.clear();
   jest.clearAllTimers();
 });

@@ -37,6 +37,25 @@ test('keeps the token in the secure store alone, and leaves nothing on sign-out'
   expect(await stored()).not.toMatch(/private words|Sample Max/);
 });
 
+test('a sign-out made offline reaches the server later, once, also after a restart', async () => {
+  const route = 'POST /v1/auth/sign-out';
+  const offline = await startApp({ offline: true });
+  await offline.store.dispatch(signOut());
+  await settle();
+
+  const routes = { [route]: { code: 'UNAVAILABLE', message: '' } };
+  const app = await startApp({ me: null, routes });
+  await app.store.dispatch(beginSession({ token: 'next', me: aMe() }));
+  app.http.routes['GET /v1/me'] = aMe();
+  app.http.routes[route] = {};
+  await moveApp('active');
+  await moveApp('active');
+  expect(
+    app.http.callsTo(route).map(call => call.headers.get('authorization'))
+  ).toEqual(['Bearer test-token', 'Bearer test-token']);
+  expect(await SecureStore.getItemAsync('signOuts')).toBeNull();
+});
+
 test('a cold start with no network is still signed in', async () => {
   await startApp();
   expect(gate(await startApp({ me: null, offline: true }))).toBe('member');
