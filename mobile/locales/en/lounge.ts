@@ -38,7 +38,7 @@ export const lounge = {
   record: 'Record my clip',
   getPlus: 'Get Plus',
   ownClip: {
-    underReview: 'Your new clip is under review. It shows once it is approved.',
+    underReview: 'Your clip is under review. It shows once it is approved.',
     removed:
       "Your clip was removed: it broke the rules, or couldn't be processed.",
     replace: 'Record',
