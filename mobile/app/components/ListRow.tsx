@@ -76,13 +76,17 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 52,
     flexDirection: 'row',
+    // Buttons that large text has widened go below the words.
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
   icon: { width: 26, alignItems: 'center' },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, minWidth: 88, gap: 2 },
   // A right-to-left name stays beside its picture.
   start: { textAlign: 'left' },
 });

@@ -4,13 +4,9 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useKnockInbox } from '../../hooks/useKnocks';
-import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales';
-import { otherIn, timeLeft } from '../../utils/knocks';
-import { Card } from '../components/Card';
-import { JoinKnockButton } from '../components/knocks/JoinKnockButton';
+import { JoinableKnockCard } from '../components/knocks/JoinableKnockCard';
 import { KnockCard } from '../components/knocks/KnockCard';
-import { KnockHeading } from '../components/knocks/KnockHeading';
 import { QueryView } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../navigation/types';
@@ -20,7 +16,6 @@ export function KnocksScreen({
   navigation,
 }: ScreenProps<'Knocks'>): ReactElement {
   const inbox = useKnockInbox();
-  const myId = useMe().id;
   const chosenId = route.params?.knockId;
   const [playingId, setPlayingId] = useState(chosenId);
 
@@ -34,16 +29,7 @@ export function KnocksScreen({
 
   const renderKnock = ({ item: knock }: { item: Knock }): ReactElement =>
     knock.joinable ? (
-      <Card flush>
-        <KnockHeading
-          people={[otherIn(knock, myId)]}
-          detail={t('knocks.inbox.joinHint', {
-            left: timeLeft(knock, inbox.now),
-          })}
-        >
-          <JoinKnockButton compact knock={knock} />
-        </KnockHeading>
-      </Card>
+      <JoinableKnockCard knock={knock} now={inbox.now} />
     ) : (
       <KnockCard
         knock={knock}

@@ -10,7 +10,6 @@ export const party = {
   headCount: '%{taken} of %{capacity}',
   seatsLeft: { zero: 'Full', one: '1 seat left', other: '%{count} seats left' },
   block: 'Block someone in this room',
-  blockPerson: 'Block %{name}',
   join: 'Join',
   joinAsTeam: 'Join as Team',
   closedToTeam: "Party Time isn't open for both of you right now.",

@@ -1,5 +1,6 @@
 export const safety = {
   showMore: 'Show more',
+  blockPerson: 'Block %{name}',
   reasons: {
     harassment: 'Harassment',
     nudity: 'Nudity',

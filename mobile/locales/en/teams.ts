@@ -64,6 +64,7 @@ export const teams = {
   activity: {
     title: 'Recent activity',
     none: 'Nothing yet. Likes, Sparks and Knock Knocks made as a Team show here, with who did each.',
+    block: 'Block someone named here',
     you: 'You',
     like: '%{by} Liked %{names}',
     spark: '%{by} sparked with %{names}',

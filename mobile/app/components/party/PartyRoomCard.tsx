@@ -12,7 +12,7 @@ import { Card } from '../Card';
 import { Faces } from '../Faces';
 import { Icon } from '../Icon';
 import { Pill } from '../Pill';
-import { PartyBlockButton } from './PartyBlockButton';
+import { BlockButton } from '../safety/BlockButton';
 
 interface PartyRoomCardProps {
   room: Room;
@@ -41,7 +41,9 @@ export function PartyRoomCard({
             <AppText variant='heading'>{t('party.newRoom')}</AppText>
           )}
         </View>
-        {people.length > 0 && <PartyBlockButton people={people} />}
+        {people.length > 0 && (
+          <BlockButton people={people} label={t('party.block')} />
+        )}
       </View>
       <AppText variant={people.length ? 'strong' : 'body'} style={styles.names}>
         {people.length ? namesOf(people) : t('party.beFirst')}

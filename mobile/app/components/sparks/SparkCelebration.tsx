@@ -21,6 +21,7 @@ import { namesOf } from '../../../utils/names';
 import type { AppNavigation } from '../../navigation/types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { ReportSparkButton } from '../safety/ReportButton';
 import { Scroller } from '../Scroller';
 import { SparkMeeting } from './SparkMeeting';
 
@@ -91,15 +92,20 @@ function Celebration({ sparks }: { sparks: Spark[] }): ReactElement {
           />
         ) : (
           sparks.map(({ id, other }) => (
-            <Button
-              key={id}
-              icon='comment'
-              label={t('sparks.celebration.chat', { name: other.displayName })}
-              onPress={() => {
-                close();
-                navigation.navigate('Chat', { sparkId: id });
-              }}
-            />
+            <View key={id} style={styles.person}>
+              <Button
+                icon='comment'
+                style={styles.chat}
+                label={t('sparks.celebration.chat', {
+                  name: other.displayName,
+                })}
+                onPress={() => {
+                  close();
+                  navigation.navigate('Chat', { sparkId: id });
+                }}
+              />
+              <ReportSparkButton person={other} sparkId={id} />
+            </View>
           ))
         )}
         <Button
@@ -127,6 +133,8 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     padding: SPACE.xl,
   },
+  person: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  chat: { flex: 1 },
   buttons: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.xl,

@@ -1,5 +1,7 @@
 import type { Person, Team } from '@lvm/core';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../../constants/theme';
 import { useSparks } from '../../../hooks/useSparks';
 import type { TeamActions } from '../../../hooks/useTeamActions';
 import { t } from '../../../locales';
@@ -8,6 +10,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { PersonRow } from '../PersonRow';
 import { QueryView } from '../QueryView';
+import { ReportSparkButton } from '../safety/ReportButton';
 import { TeamHeading } from './TeamHeading';
 
 const FIRST_SHOWN = 5;
@@ -18,12 +21,18 @@ interface PartnerPickerProps {
   actions: TeamActions;
 }
 
+/** Someone to invite, and the Spark by which they are known. */
+interface Known {
+  person: Person;
+  sparkId: string;
+}
+
 function Candidate({
   person,
+  sparkId,
   sent,
   actions,
-}: {
-  person: Person;
+}: Known & {
   sent?: Team;
   actions: TeamActions;
 }): ReactElement {
@@ -33,16 +42,19 @@ function Candidate({
       person={person}
       detail={sent && t('teams.invitation.waiting')}
       right={
-        <Button
-          compact
-          variant={sent ? 'outlined' : 'filled'}
-          label={t(verb)}
-          accessibilityLabel={t(`${verb}Label`, { name: person.displayName })}
-          busy={actions.busyId === (sent ?? person).id}
-          onPress={() =>
-            sent ? actions.end(sent.id) : actions.invite(person.id)
-          }
-        />
+        <View style={styles.buttons}>
+          <Button
+            compact
+            variant={sent ? 'outlined' : 'filled'}
+            label={t(verb)}
+            accessibilityLabel={t(`${verb}Label`, { name: person.displayName })}
+            busy={actions.busyId === (sent ?? person).id}
+            onPress={() =>
+              sent ? actions.end(sent.id) : actions.invite(person.id)
+            }
+          />
+          <ReportSparkButton person={person} sparkId={sparkId} />
+        </View>
       }
     />
   );
@@ -58,15 +70,16 @@ export function PartnerPicker({
   const invitationOf = (person: Person): Team | undefined =>
     invitations.find(team => team.partner.id === person.id);
   const free = (query.data ?? [])
-    .map(spark => spark.other)
-    .filter(person => !invitationOf(person)?.incoming);
+    .map((spark): Known => ({ person: spark.other, sparkId: spark.id }))
+    .filter(({ person }) => !invitationOf(person)?.incoming);
   const first = free.slice(0, shown);
   // An invitation can be withdrawn however far down the list its Spark is.
   const further = invitations
     .filter(
-      team => !team.incoming && !first.some(p => p.id === team.partner.id)
+      team =>
+        !team.incoming && !first.some(({ sparkId }) => sparkId === team.sparkId)
     )
-    .map(team => team.partner);
+    .map(({ partner, sparkId }): Known => ({ person: partner, sparkId }));
   const people = [...first, ...further];
   if (people.length === 0 && invitations.length > 0) return null;
 
@@ -84,10 +97,11 @@ export function PartnerPicker({
             <AppText color='quiet'>{t('teams.pick.none')}</AppText>
           ) : (
             <Card flush>
-              {people.map(person => (
+              {people.map(({ person, sparkId }) => (
                 <Candidate
                   key={person.id}
                   person={person}
+                  sparkId={sparkId}
                   sent={invitationOf(person)}
                   actions={actions}
                 />
@@ -107,3 +121,7 @@ export function PartnerPicker({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACE.md },
+});

@@ -1,5 +1,6 @@
 import { MINUTE_MS, type Team, type TeamDeed } from '@lvm/core';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { t } from '../../../locales';
 import { useTeamActivityQuery } from '../../../services/api/teams';
@@ -10,15 +11,16 @@ import { namesOf } from '../../../utils/names';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Faces } from '../Faces';
-import { Icon } from '../Icon';
+import { IconDisc } from '../IconDisc';
 import { ListRow } from '../ListRow';
 import { QueryView } from '../QueryView';
+import { BlockButton } from '../safety/BlockButton';
 import { TeamHeading } from './TeamHeading';
 
 const MARKS = {
-  like: { name: 'heart', color: 'redText' },
-  spark: { name: 'bolt', color: 'goldText' },
-  knock: { name: 'video-camera', color: 'accentText' },
+  like: { icon: 'heart', color: 'redText' },
+  spark: { icon: 'bolt', color: 'goldText' },
+  knock: { icon: 'video-camera', color: 'accentText' },
 } as const;
 
 export function TeamActivity({ team }: { team: Team }): ReactElement {
@@ -40,10 +42,19 @@ export function TeamActivity({ team }: { team: Team }): ReactElement {
       <ListRow
         key={`${kind} ${byId} ${at}`}
         testID='team-deed'
-        left={<Faces people={people} size={40} ring='surface' />}
+        left={
+          <View>
+            <Faces people={people} size={40} ring='surface' />
+            <View style={styles.mark}>
+              <IconDisc {...MARKS[kind]} size={22} fill='surface' />
+            </View>
+          </View>
+        }
         title={t(`teams.activity.${kind}`, { by, names: namesOf(people) })}
         detail={timeOrDay(at, now)}
-        right={<Icon {...MARKS[kind]} size={16} />}
+        right={
+          <BlockButton people={people} label={t('teams.activity.block')} />
+        }
       />
     );
   }
@@ -63,3 +74,7 @@ export function TeamActivity({ team }: { team: Team }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  mark: { position: 'absolute', bottom: -4, end: -6 },
+});

@@ -7,12 +7,13 @@ import { ListRow } from '../ListRow';
 import { RoundButton } from '../RoundButton';
 import { Sheet } from '../Sheet';
 
-/** Block only: a report needs something that the reporter has seen. */
-export function PartyBlockButton({
-  people,
-}: {
+interface BlockButtonProps {
   people: Person[];
-}): ReactElement {
+  label: string;
+}
+
+/** For people who are only listed: a report needs something that the reporter has seen. */
+export function BlockButton({ people, label }: BlockButtonProps): ReactElement {
   const block = useBlock();
   const [choosing, setChoosing] = useState(false);
 
@@ -21,12 +22,12 @@ export function PartyBlockButton({
       <RoundButton
         icon='ban'
         color='quiet'
-        label={t('party.block')}
+        label={label}
         onPress={() => setChoosing(true)}
       />
       <Sheet
         visible={choosing}
-        title={t('party.block')}
+        title={label}
         onClose={() => setChoosing(false)}
       >
         {people.map(person => (
@@ -34,7 +35,7 @@ export function PartyBlockButton({
             key={person.id}
             destructive
             left={<Avatar person={person} />}
-            title={t('party.blockPerson', { name: person.displayName })}
+            title={t('safety.blockPerson', { name: person.displayName })}
             onPress={() => {
               setChoosing(false);
               block(person);
