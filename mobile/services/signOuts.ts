@@ -22,11 +22,14 @@ async function tell(token: string): Promise<void> {
     : deleteItemAsync(KEY));
 }
 
-/** Ends on the server the sessions that this device has signed out of. */
+/** Ends on the server the sessions that this device signed out of while offline. */
 export async function tellSignOuts(): Promise<void> {
   for (const token of await untold()) await tell(token).catch(() => undefined);
 }
 
-export async function keepSignOut(token: string): Promise<void> {
-  await setItemAsync(KEY, JSON.stringify([...(await untold()), token]));
+/** Ends a session on the server: now, or else when `tellSignOuts` next runs. */
+export async function endSession(token: string): Promise<void> {
+  const tokens = JSON.stringify([...(await untold()), token]);
+  await setItemAsync(KEY, tokens).catch(() => undefined);
+  await tell(token).catch(() => undefined);
 }

@@ -7,7 +7,7 @@ import {
   sessionToken,
   sessionUserId,
 } from '../services/credentials';
-import { keepSignOut, tellSignOuts } from '../services/signOuts';
+import { endSession } from '../services/signOuts';
 import { signedIn, signedOut } from './events';
 import { meReceived } from './session';
 import type { AppThunk } from '.';
@@ -31,11 +31,10 @@ export const forgetSession = (): AppThunk<Promise<void>> => async dispatch => {
 };
 
 /** Signs out at once; the server is told as soon as it can be reached. */
-export const signOut = (): AppThunk<Promise<void>> => async dispatch => {
+export const signOut = (): AppThunk<Promise<void>> => dispatch => {
   const token = sessionToken();
-  if (!token) return;
-  await Promise.all([keepSignOut(token), dispatch(forgetSession())]);
-  void tellSignOuts();
+  if (token) void endSession(token);
+  return dispatch(forgetSession());
 };
 
 export const refreshMe = (): AppThunk => dispatch => {
