@@ -62,6 +62,10 @@ test('acceptance check 1: 17 is blocked with an age message, 25 reaches profile 
   await button(page, 'I agree').click();
   await expect(button(page, 'I agree')).toBeHidden();
   await expect(page).toHaveURL(/\/record/);
+  await expect(button(page, 'Start recording')).toBeVisible();
+  await page.goBack();
+  await expect(button(page, 'Start recording')).toBeHidden();
+  await expect(button(page, 'Settings')).toBeVisible();
 });
 
 test('a local number signs in with the chosen country, and the link that was opened follows', async ({

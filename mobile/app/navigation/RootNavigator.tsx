@@ -43,7 +43,8 @@ export function RootNavigator(): ReactElement {
 
   useEffect(() => {
     if (lastGate.current === 'setup' && gate === 'member') {
-      navigationRef.navigate('Recorder', { first: true });
+      // The Lounge must reach the browser's history first, or Back has nowhere to go.
+      setTimeout(() => navigationRef.navigate('Recorder', { first: true }));
     }
     lastGate.current = gate;
   }, [gate]);
