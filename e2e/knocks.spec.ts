@@ -7,6 +7,9 @@ import { record } from './recorder';
 import { expectMoving, tile } from './room';
 import { button } from './sparks';
 
+// Screening has its own tests, and its first run in a process takes seconds.
+test.use({ serverOptions: { parts: { scorer: async () => 0 } } });
+
 const SMALL = { viewport: { width: 360, height: 640 } };
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true });

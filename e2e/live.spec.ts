@@ -199,6 +199,7 @@ test('with camera and microphone refused a member still watches, until the hour 
   const ana = await server.signUp({ name: ANA });
   const ben = await server.signUp({ name: BEN });
   await makeSparkTime(server, ana, ben);
+  const openedAt = server.platform.clock.now().getTime();
   const anaPage = await openAs(ana, '/', SMALL);
   // Chromium's own refusal also hides loopback from WebRTC, which then needs a real network.
   await anaPage.evaluate(() => {
@@ -212,7 +213,7 @@ test('with camera and microphone refused a member still watches, until the hour 
   ).toBeVisible();
   await expectMoving(anaPage, BEN);
 
-  await server.advance(56 * 60_000);
+  await server.setClock(openedAt + 56 * 60_000);
   await expect(shown(anaPage, 'Spark Time ends in 4 minutes.')).toBeVisible();
   await shot(anaPage, 'room-refused');
   await server.advance(4 * 60_000);
@@ -245,10 +246,10 @@ test('eight tiles fit a small phone, with partners side by side', async ({
   const devices = await Promise.all(
     [ben, gus, ...others].map(member => enter(member, roomId))
   );
-  devices[0].close();
 
   const page = await openAs(me, `/rooms/${roomId}`, SMALL);
   await button(page, 'Go live').click();
+  devices[0].close();
   await expect(tile(page, 'Sample Hal')).toHaveAccessibleName(
     'Sample Hal, Team, Not here yet'
   );

@@ -74,7 +74,7 @@ test('someone in a listed room, and a partner, can each be blocked where they ap
   await button(party, 'Block someone in this room').click();
   await shot(party, 'party-block');
   await party.getByRole('button', { name: /Block Sample Cy/ }).click();
-  await expect(party.getByTestId('party-room')).toContainText(['New room']);
+  await expect(party.getByTestId('party-room')).toHaveText([/New room/]);
 
   const team = await openAs(ana, '/team');
   await button(team, 'Report Sample Bo').click();

@@ -1,4 +1,4 @@
-import type { Ring } from '@lvm/core';
+import type { Ring, Untapped } from '@lvm/core';
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -34,11 +34,15 @@ function currentScreen(): RouteName {
 }
 
 /** A member is in one room at a time, so this takes the place of any other. */
-export function enterRoom(roomId: string, live: boolean): void {
+export function enterRoom(
+  roomId: string,
+  live: boolean,
+  untapped?: Untapped
+): void {
   const open = openRoomId();
   if (open === roomId && currentScreen() === 'Room') return;
   const go = open === undefined ? StackActions.push : StackActions.popTo;
-  navigationRef.dispatch(go('Room', { roomId, live }));
+  navigationRef.dispatch(go('Room', { roomId, live, untapped }));
 }
 
 function consentsTo(store: AppStore, { reason, knockId }: Ring): boolean {
@@ -69,7 +73,8 @@ export function useRings(): Rings {
     () =>
       socket.on('room:ring', ring => {
         if (ring.reason === 'knock' && isFree()) {
-          enterRoom(ring.roomId, consentsTo(store, ring));
+          const live = consentsTo(store, ring);
+          enterRoom(ring.roomId, live, live ? undefined : 'rung');
         }
         haptics.success();
         dispatch(liveApi.util.invalidateTags(['Rings']));

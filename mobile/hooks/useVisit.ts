@@ -1,13 +1,15 @@
+import type { Untapped } from '@lvm/core';
 import { useNavigationState } from '@react-navigation/native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useState } from 'react';
 import { api } from '../services/api/base';
 import { createRoomMedia } from '../services/live';
 import { markTabInRoom } from '../services/live/tabs';
-import { Visit, type VisitState } from '../services/live/visit';
+import { Visit, type Entry, type VisitState } from '../services/live/visit';
 import { selectSocketConnected } from '../store/connection';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { seenInRoom, stayEnded } from '../store/live';
+import { useAppDispatch, useAppSelector, useAppStore } from '../store/hooks';
+import { seenInRoom, selectStay, stayEnded } from '../store/live';
+import { newId } from '../utils/newId';
 import { useForeground } from './useForeground';
 
 export const STAY_NOTED_EVERY_MS = 3000;
@@ -34,7 +36,15 @@ function useInView(): boolean {
 }
 
 /** Sits in the room for as long as the caller is mounted. */
-export function useVisit(roomId: string): RoomVisit | undefined {
+export function useVisit(
+  roomId: string,
+  untapped?: Untapped
+): RoomVisit | undefined {
+  const store = useAppStore();
+  const [entry] = useState((): Entry => {
+    const resumed = untapped === 'returning' && selectStay(store.getState());
+    return { roomId, untapped, visitId: resumed ? resumed.visitId : newId() };
+  });
   const dispatch = useAppDispatch();
   const connected = useAppSelector(selectSocketConnected);
   const inView = useInView();
@@ -47,28 +57,29 @@ export function useVisit(roomId: string): RoomVisit | undefined {
   useEffect(() => (seated ? markTabInRoom() : undefined), [seated]);
 
   useEffect(() => {
-    const opened = new Visit(roomId, createRoomMedia(), changed =>
+    const opened = new Visit(entry, createRoomMedia(), changed =>
       setCurrent({ visit: changed, state: changed.state })
     );
     return () => {
       opened.leave();
-      dispatch(stayEnded(roomId));
+      dispatch(stayEnded(entry.roomId));
     };
-  }, [roomId, dispatch]);
+  }, [entry, dispatch]);
 
   useEffect(() => visit?.setInBackground(!inView), [visit, inView]);
   useEffect(() => visit?.setConnected(connected), [visit, connected]);
 
   useEffect(() => {
+    const { roomId, visitId } = entry;
     if (ended) dispatch(stayEnded(roomId));
     if (!seated) return;
     dispatch(api.util.invalidateTags(['Rings']));
     const note = (): void =>
-      void dispatch(seenInRoom({ roomId, seenAt: Date.now() }));
+      void dispatch(seenInRoom({ roomId, visitId, seenAt: Date.now() }));
     note();
     const timer = setInterval(note, STAY_NOTED_EVERY_MS);
     return () => clearInterval(timer);
-  }, [seated, ended, roomId, dispatch]);
+  }, [seated, ended, entry, dispatch]);
 
   return current;
 }

@@ -7,6 +7,7 @@ import type { RootState } from '.';
 
 interface Stay {
   roomId: string;
+  visitId: string;
   /** On this device's clock, which is all there is when the app starts. */
   seenAt: number;
 }
@@ -31,5 +32,5 @@ export const liveReducer = accountReducer(slice, { persist: ['stay'] });
 export const selectStay = (state: RootState): Stay | null => state.live.stay;
 
 listenFor(serverEvent('room:out'), (_out, { dispatch }) =>
-  dispatch(api.util.invalidateTags(['Rings']))
+  dispatch(api.util.invalidateTags(['Rings', 'Party']))
 );

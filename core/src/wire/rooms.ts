@@ -92,14 +92,17 @@ export const roomRoutes = {
 
 const InRoom = z.object({ roomId: Id });
 
+/** Why a device enters by itself. It then gives way to the member's other visits. */
+const Untapped = z.enum(['rung', 'returning']);
+export type Untapped = z.infer<typeof Untapped>;
+
 export const roomCommands = {
   /** Enters, or returns after a drop. Takes a solo seat if none is held. */
   'room:join': {
     payload: InRoom.extend({
       /** Made by the device, one for each stay in a room. */
       visitId: Id.optional(),
-      /** A return that nobody tapped: it never takes the seat from another visit. */
-      returning: z.boolean().optional(),
+      untapped: Untapped.optional(),
     }),
     answer: Room,
   },

@@ -18,7 +18,7 @@ export function LiveMount(): ReactElement | null {
     if (!stay || Date.now() - stay.seenAt >= keptMs) return;
     void isAnyTabInRoom().then(busy => {
       // A link or a notification may have led to another room already.
-      if (!busy && !openRoomId()) enterRoom(stay.roomId, false);
+      if (!busy && !openRoomId()) enterRoom(stay.roomId, false, 'returning');
     });
   }, [store]);
 

@@ -1,4 +1,4 @@
-import type { CodeRequest, Person } from '@lvm/core';
+import type { CodeRequest, Person, Untapped } from '@lvm/core';
 import type { PathConfig } from '@react-navigation/native';
 import type {
   NativeStackNavigationOptions,
@@ -28,7 +28,7 @@ export type RootParams = {
   /** `knockId` starts that Knock playing. */
   Knocks: { knockId?: string } | undefined;
   /** `live`: whether the member's own tap allows camera and microphone. */
-  Room: { roomId: string; live: boolean };
+  Room: { roomId: string; live: boolean; untapped?: Untapped };
   Party: undefined;
   Plus: undefined;
   Report: ReportContext & { people: Person[] };

@@ -22,10 +22,10 @@ export function RoomScreen(props: ScreenProps<'Room'>): ReactElement {
 }
 
 function RoomStay({ route, navigation }: ScreenProps<'Room'>): ReactElement {
-  const { roomId, live } = route.params;
+  const { roomId, live, untapped } = route.params;
   const me = useMe();
   const hiddenIds = useAppSelector(selectHiddenIds);
-  const current = useVisit(roomId.toLowerCase());
+  const current = useVisit(roomId.toLowerCase(), untapped);
   const { room, seated, ending } = current?.state ?? {};
   const visit = current?.visit;
   const { report, onVideo } = useRoomReport(room);
@@ -37,6 +37,13 @@ function RoomStay({ route, navigation }: ScreenProps<'Room'>): ReactElement {
     visit?.goLive();
     navigation.setParams({ live: false });
   }, [live, seated, visit, navigation]);
+
+  // A screen that nobody asked for goes without a word if the member is elsewhere.
+  useEffect(() => {
+    if (!untapped) return;
+    if (seated) navigation.setParams({ untapped: undefined });
+    else if (ending === 'moved') navigation.goBack();
+  }, [untapped, seated, ending, navigation]);
 
   const leave = (): void => {
     visit?.leave();

@@ -1,7 +1,6 @@
-import { ROOM, type Room, type ServerEvents } from '@lvm/core';
+import { ROOM, type Room, type ServerEvents, type Untapped } from '@lvm/core';
 import { backoffMs } from '../../utils/backoff';
 import { errorCode, isTransient, type ApiError } from '../../utils/errors';
-import { newId } from '../../utils/newId';
 import { socket } from '../socket';
 import {
   NO_MEDIA,
@@ -12,6 +11,12 @@ import {
 } from './roomMedia';
 
 export type Ending = ServerEvents['room:out']['reason'] | ApiError['code'];
+
+export interface Entry {
+  roomId: string;
+  visitId: string;
+  untapped?: Untapped;
+}
 
 export interface VisitState {
   room?: Room;
@@ -39,7 +44,6 @@ export class Visit {
     facing: 'user',
     inBackground: false,
   };
-  private readonly id = newId();
   private readonly cleanUps: (() => void)[];
   private wantsCamera = false;
   private cameraRequests = 0;
@@ -50,7 +54,7 @@ export class Visit {
   private droppedAt?: number;
 
   constructor(
-    private readonly roomId: string,
+    private readonly entry: Entry,
     private readonly media: RoomMedia,
     private readonly changed: (visit: Visit) => void
   ) {
@@ -63,7 +67,8 @@ export class Visit {
       socket.on('room:update', room => this.roomChanged(room)),
       socket.on('room:out', out => {
         // Before that, it is about a seat of an earlier visit.
-        if (out.roomId === roomId && this.state.seated) this.end(out.reason);
+        if (out.roomId === entry.roomId && this.state.seated)
+          this.end(out.reason);
       }),
       () => media.leave(),
     ];
@@ -126,7 +131,9 @@ export class Visit {
 
   private freeSeat(): void {
     // If this cannot be sent, the seat lapses by itself.
-    socket.send('room:leave', { roomId: this.roomId }).catch(() => undefined);
+    socket
+      .send('room:leave', { roomId: this.entry.roomId })
+      .catch(() => undefined);
   }
 
   private async enter(attempt: number, failures = 0): Promise<void> {
@@ -136,16 +143,15 @@ export class Visit {
     this.askedForSeat = true;
     try {
       const room = await socket.send('room:join', {
-        roomId: this.roomId,
-        visitId: this.id,
-        returning: this.droppedAt !== undefined,
+        ...this.entry,
+        ...(this.droppedAt !== undefined && { untapped: 'returning' }),
       });
       if (attempt !== this.attempt) return;
       clearTimeout(this.lapse);
       this.droppedAt = undefined;
       this.roomChanged(room);
       this.set({ seated: true, droppedIds: [] });
-      this.media.join(this.roomId);
+      this.media.join(this.entry.roomId);
       this.tellDevices();
     } catch (error) {
       if (attempt !== this.attempt) return;
@@ -183,7 +189,7 @@ export class Visit {
     const { microphone, camera } = this.state.media;
     clearTimeout(this.timer);
     socket
-      .send('room:devices', { roomId: this.roomId, microphone, camera })
+      .send('room:devices', { roomId: this.entry.roomId, microphone, camera })
       .catch((error: unknown) => {
         if (!this.state.seated || !isTransient(error)) return;
         this.timer = setTimeout(() => this.tellDevices(), backoffMs(2));
@@ -192,7 +198,7 @@ export class Visit {
 
   private roomChanged(room: Room): void {
     const known = this.state.room?.revision ?? -1;
-    if (room.id !== this.roomId || room.revision < known) return;
+    if (room.id !== this.entry.roomId || room.revision < known) return;
     const droppedIds = this.state.droppedIds.filter(id =>
       room.members.some(({ person }) => person.id === id)
     );

@@ -9,7 +9,7 @@ import { roomMembers, type SeatRow } from '../schema';
 import { lockRooms, publish, showOut } from './lifecycle';
 import { presentRoom } from './present';
 import { stopRinging } from './rings';
-import { openSeats, seatsOf } from './roster';
+import { latestSeatOf, openSeats, seatsOf } from './roster';
 import { freeSeats, lockRoomFor, takeSeats } from './seats';
 
 async function changeSeat(
@@ -23,16 +23,28 @@ async function changeSeat(
     .where(eq(roomMembers.id, seat.id));
 }
 
-/** Seats `socket` in the room, taking the seat over from any other device. */
+type Entry = CommandPayload<'room:join'>;
+
+/** Whether the member sits somewhere by another visit, or has done so since the one that returns. */
+async function hasMovedOn(
+  tx: Tx,
+  userId: string,
+  { visitId, untapped }: Entry
+): Promise<boolean> {
+  const latest = await latestSeatOf(tx, userId);
+  if (!latest || latest.visitId === visitId) return false;
+  return latest.leftAt === null || untapped === 'returning';
+}
+
+/** Seats `socket` in the room. A tap takes the seat over from any other device. */
 export async function enter(
   tx: Tx,
   userId: string,
-  { roomId, visitId, returning }: CommandPayload<'room:join'>,
+  entry: Entry,
   socket: Socket
 ): Promise<Room> {
-  const isElsewhere = (seat: SeatRow): boolean =>
-    seat.state !== 'held' && seat.visitId !== visitId;
-  if (returning && (await seatsOf(tx, [userId])).some(isElsewhere)) {
+  const { roomId, visitId } = entry;
+  if (entry.untapped && (await hasMovedOn(tx, userId, entry))) {
     throw new Refusal('SEAT_MOVED', 'You moved to another room or device.');
   }
   const room = await lockRoomFor(tx, roomId, [userId]);

@@ -1,4 +1,13 @@
-import { and, eq, inArray, isNull, not, ne } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  not,
+  ne,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Scope } from '../platform/platform';
 import { visibleTo } from '../profiles/visibility';
@@ -43,6 +52,21 @@ export function seatsOf(scope: Scope, userIds: string[]): Promise<SeatRow[]> {
     .where(
       and(inArray(roomMembers.userId, userIds), isNull(roomMembers.leftAt))
     );
+}
+
+/** The seat that the member sits in, or else the one they left last. */
+export async function latestSeatOf(
+  scope: Scope,
+  userId: string
+): Promise<SeatRow | undefined> {
+  const [seat] = await scope.db
+    .select()
+    .from(roomMembers)
+    .where(and(eq(roomMembers.userId, userId), isNotNull(roomMembers.joinedAt)))
+    // Nulls come first.
+    .orderBy(desc(roomMembers.leftAt))
+    .limit(1);
+  return seat;
 }
 
 /** A look-up of which of `otherIds` each of `viewerIds` may not see. */

@@ -91,8 +91,8 @@ it('gives way after a drop to the device that the member moved to', async () => 
   app.emitter.answer('room:join', () => ({ code: 'SEAT_MOVED', message: '' }));
   await app.goOnline();
   const [first, second] = sentAs(app, 'room:join');
-  expect(first.returning).toBe(false);
-  expect(second).toEqual({ ...first, returning: true });
+  expect(first.untapped).toBeUndefined();
+  expect(second).toEqual({ ...first, untapped: 'returning' });
   expect(screen.getByText('You moved to another room or device')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Rejoin' })).toBeVisible();
   expect(sentAs(app, 'room:leave')).toEqual([]);

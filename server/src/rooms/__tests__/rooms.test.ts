@@ -200,13 +200,16 @@ describe('rooms', () => {
     expect(await states(server, id)).toEqual({ [b.id]: 'present' });
   });
 
-  test('a device that returns by itself leaves the member where they went', async () => {
+  test('a device that enters by itself leaves the member where they went', async () => {
     await nextEvening();
     const { a, b, id: roomId } = await sparkTime();
     await enter(b, roomId);
     const visit = { roomId, visitId: randomUUID() };
     const comeBack = async () =>
-      (await a.connect()).send('room:join', { ...visit, returning: true });
+      (await a.connect()).send('room:join', {
+        ...visit,
+        untapped: 'returning',
+      });
     await (await a.connect()).send('room:join', visit);
     await expect(comeBack()).resolves.toMatchObject({ id: roomId });
 
@@ -216,9 +219,16 @@ describe('rooms', () => {
     await expect(tablet.send('room:devices', devices)).resolves.toEqual({});
 
     const partyId = await partyRoom(server, [a]);
-    await enter(a, partyId);
+    const partying = await enter(a, partyId);
+    const answerRing = async () =>
+      (await a.connect()).send('room:join', { ...visit, untapped: 'rung' });
     expect(await codeOf(comeBack())).toBe('SEAT_MOVED');
+    expect(await codeOf(answerRing())).toBe('SEAT_MOVED');
     expect(await states(server, partyId)).toEqual({ [a.id]: 'present' });
+
+    await partying.send('room:leave', { roomId: partyId });
+    expect(await codeOf(comeBack())).toBe('SEAT_MOVED');
+    await expect(answerRing()).resolves.toMatchObject({ id: roomId });
   });
 
   test('Spark Time admits the pair and those invited, up to six', async () => {
