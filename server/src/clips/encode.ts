@@ -50,6 +50,7 @@ export async function encodeVideo(
 ): Promise<void> {
   await workshop.run('ffmpeg', [
     ...words(SIZE_GUARD),
+    ...(recipe.skipSec > 0 ? ['-ss', recipe.skipSec.toFixed(3)] : []),
     ...input(SOURCE),
     ...words(`-t ${durationSec} -map 0:${recipe.videoStream} ${videoArguments(recipe)}
       ${audioArguments(recipe)} ${NO_METADATA} -max_muxing_queue_size 4096

@@ -32,7 +32,10 @@ const Packet = z.object({
 });
 type Packet = z.infer<typeof Packet>;
 
+const Format = z.object({ start_time: z.coerce.number().default(0) });
+
 const Report = z.object({
+  format: Format.prefault({}),
   streams: z.array(Stream).default([]),
   packets: z.array(Packet).default([]),
 });
@@ -40,6 +43,8 @@ const Report = z.object({
 export interface Recording {
   video: Stream;
   audio?: Stream;
+  /** How long the file runs before its first frame. */
+  leadSec: number;
   durationSec: number;
   fps: number;
   bitsPerSec: number;
@@ -54,11 +59,13 @@ function entriesOf(schema: z.ZodObject): string {
   return Object.keys(schema.shape).join(',');
 }
 
+function timesOf(frames: Packet[]): number[] {
+  return frames.flatMap(frame => frame.pts_time ?? []).sort((a, b) => a - b);
+}
+
 /** From the frames that are there: headers lie, or give no length at all. */
 function lengthOf(frames: Packet[]): number {
-  const times = frames
-    .flatMap(frame => frame.pts_time ?? [])
-    .sort((a, b) => a - b);
+  const times = timesOf(frames);
   const [first = 0] = times;
   const last = times.at(-1) ?? 0;
   const stated = frames.find(frame => frame.pts_time === last)?.duration_time;
@@ -89,10 +96,10 @@ export async function probe(
   const printed = await workshop.run('ffprobe', [
     ...['-of', 'json=compact=1', '-read_intervals', `%+${READ_SEC}`],
     '-show_entries',
-    `stream=${entriesOf(Stream)}:stream_side_data=displaymatrix:packet=${entriesOf(Packet)}`,
+    `stream=${entriesOf(Stream)}:stream_side_data=displaymatrix:packet=${entriesOf(Packet)}:format=${entriesOf(Format)}`,
     ...input(name),
   ]);
-  const { streams, packets } = Report.parse(JSON.parse(printed));
+  const { format, streams, packets } = Report.parse(JSON.parse(printed));
   const video = streams.find(stream => VIDEO_CODECS.test(stream.codec_name));
   const stored = packets.filter(packet => packet.stream_index === video?.index);
   const shown = stored.filter(packet => !packet.flags.includes('D'));
@@ -108,6 +115,7 @@ export async function probe(
         AUDIO_CODECS.test(codec_name) &&
         packets.some(packet => packet.stream_index === index)
     ),
+    leadSec: (timesOf(shown)[0] ?? 0) - format.start_time,
     durationSec,
     fps: shown.length / durationSec,
     bitsPerSec: (bytes * 8) / durationSec,

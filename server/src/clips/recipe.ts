@@ -5,6 +5,8 @@ import type { Recording, Stream } from './probe';
 
 /** A length is known only to about one frame. */
 const SLACK_SEC = 0.05;
+/** A microphone starts a little before its camera. */
+const USUAL_LEAD_SEC = 0.2;
 const MAX_SIDE = 4096;
 export const MAX_PIXELS = 4096 * 2304;
 
@@ -66,7 +68,7 @@ function fitsDelivery(recording: Recording, kind: ClipKind): boolean {
 }
 
 export function recipeFor(recording: Recording, kind: ClipKind): Recipe {
-  const { video, audio } = recording;
+  const { video, audio, leadSec } = recording;
   const { width, height } = video;
   if (Math.max(width, height) > MAX_SIDE || width * height > MAX_PIXELS) {
     throw new Refusal('CLIP_TOO_LARGE', 'A clip may be at most 4K.');
@@ -76,6 +78,7 @@ export function recipeFor(recording: Recording, kind: ClipKind): Recipe {
   return {
     videoStream: video.index,
     audioStream: audio?.index ?? null,
+    skipSec: leadSec > USUAL_LEAD_SEC ? leadSec - SLACK_SEC : 0,
     copyVideo: !hdr && fitsDelivery(recording, kind),
     keyEachSecond: recording.keyGapSec <= 1.1,
     hdr,

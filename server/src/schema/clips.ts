@@ -14,6 +14,8 @@ import { memberId } from './profiles';
 export interface Recipe {
   videoStream: number;
   audioStream: number | null;
+  /** Sound from before the first frame, which is left out. */
+  skipSec: number;
   /** The video already fits the delivery format. */
   copyVideo: boolean;
   /** Key frames come often enough to screen the upload by them alone. */

@@ -7,7 +7,7 @@ import { packagePath } from '../../platform/paths';
 import { clips } from '../../schema';
 import { scoreStill } from '..';
 import { wasmFfmpeg } from '../ffmpeg';
-import { download, look, recording, settled, upload } from './support';
+import { download, look, measure, recording, settled, upload } from './support';
 
 const UPRIGHT = { top: 'red', bottom: 'blue' };
 const STILL = readFileSync(
@@ -22,6 +22,7 @@ const CASES = {
   'no-length.webm': { width: 180, height: 320, seconds: 2 },
   'uneven.webm': { width: 182, height: 322, seconds: 2 },
   'silent.mp4': { width: 90, height: 160, seconds: 2, copied: true },
+  'late-picture.mp4': { width: 90, height: 160, seconds: 1.2, copied: true },
   'no-sound.mp4': {
     width: 90,
     height: 160,
@@ -58,6 +59,9 @@ function deliversEach(server, names) {
       const poster = await download(server, clip.posterUrl);
       const [shown, postered] = await Promise.all([look(video), look(poster)]);
       expect(shown).toEqual({ width, height, ...UPRIGHT });
+      const { leadSec, durationSec } = await measure(video);
+      expect(leadSec).toBeLessThan(0.11);
+      expect(Math.abs(durationSec - seconds)).toBeLessThan(0.15);
       expect(postered).toMatchObject(UPRIGHT);
 
       const header = video.toString('latin1', 0, video.indexOf('mdat'));
@@ -96,7 +100,12 @@ describe('with ffmpeg.wasm', () => {
     parts: { ffmpeg: wasmFfmpeg, scorer: async () => 0.25 },
   });
 
-  deliversEach(server, ['phone.mov', 'hdr.mov', 'no-length.webm']);
+  deliversEach(server, [
+    'phone.mov',
+    'hdr.mov',
+    'no-length.webm',
+    'late-picture.mp4',
+  ]);
 
   it('refuses what is no video, and reads a still', async () => {
     const member = await server.signUp();

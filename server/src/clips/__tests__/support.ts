@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { until } from '../../../testing/until';
 import { chooseEngine, inWorkshop } from '../ffmpeg';
+import { probe } from '../probe';
 
 export const recording = name =>
   readFileSync(new URL(`recordings/${name}`, import.meta.url));
@@ -62,5 +63,12 @@ export function look(bytes) {
       .map(Number);
     const pixels = frame.subarray(-width * height * 3);
     return { width, height, ...colorsOf(pixels, { width, height }) };
+  });
+}
+
+export function measure(bytes) {
+  return inWorkshop(chooseEngine(), async workshop => {
+    await writeFile(workshop.path('file'), bytes);
+    return probe(workshop, 'file');
   });
 }

@@ -30,6 +30,7 @@ make hdr10.mp4 180x320 1.2 $x265 -color_primaries bt2020 -color_trc smpte2084 -c
 make no-length.webm 180x320 2 -c:v libvpx -live 1
 make uneven.webm 180x320 2 -c:v libvpx-vp9 -vf "scale=181:321,select='lt(t,1)+not(mod(n,3))'" -vsync vfr
 make silent.mp4 90x160 2 -af volume=0
+make late-picture.mp4 90x160 2.7 -vf trim=start=1.5 -vsync passthrough
 make no-sound.mp4 90x160 2 -an
 make over-4k.mp4 4320x2432 0.1 -an -preset ultrafast
 make 10.8-seconds.mp4 36x64 10.8 -an -g 30
