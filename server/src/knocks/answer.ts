@@ -5,7 +5,7 @@ import { found, notFound, Refusal } from '../platform/refusal';
 import { transact } from '../platform/transact';
 import { actingDuo, currentDuo, solo, type Duo } from '../profiles/duo';
 import { canSee } from '../profiles/visibility';
-import { openSparkTime, presentRoom, takeSeats } from '../rooms';
+import { isWelcome, openSparkTime, presentRoom, takeSeats } from '../rooms';
 import { knocks, type KnockRow } from '../schema';
 import { changeKnocks, joinable, unanswered } from './life';
 import { knownTo } from './lists';
@@ -82,10 +82,17 @@ async function meet(tx: Tx, knock: KnockRow, callerId: string): Promise<Room> {
   const from = await duoIfStill(tx, knock.fromUserId, knock.teamId);
   const to = await duoIfStill(tx, knock.toUserId, knock.toTeamId);
   const [mine, theirs] = callerId === knock.toUserId ? [to, from] : [from, to];
-  if (!(await canSee(tx, callerId, theirs.memberIds[0]))) throw knockClosed();
+  const [otherId] = theirs.memberIds;
+  if (!(await canSee(tx, callerId, otherId))) throw knockClosed();
 
   const room = await openSparkTime(tx, sparkId);
-  await takeSeats(tx, room, mine);
+  // A partner's block must neither keep the pair apart nor come to light.
+  const [, partnerId] = mine.memberIds;
+  const together =
+    partnerId &&
+    (await canSee(tx, partnerId, otherId)) &&
+    (await isWelcome(tx, room, partnerId));
+  await takeSeats(tx, room, together ? mine : solo(callerId));
   const call = { byUserId: callerId, reason: 'knock', knockId } as const;
   await takeSeats(tx, room, theirs, call);
   await tx.db

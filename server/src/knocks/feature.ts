@@ -4,7 +4,7 @@ import type { Feature } from '../platform/feature';
 import type { Rate } from '../platform/limiter';
 import { acceptKnock, declineKnock, joinKnock, noteMeeting } from './answer';
 import { cancelKnockOf, dropTeam, refundKnockOf } from './cancel';
-import { deliverKnockOf } from './deliver';
+import { deliverKnockOf, deliverWithheld } from './deliver';
 import { readInbox, readKnock, readTimeline } from './lists';
 import { sendKnock } from './send';
 import { sweepKnocks } from './sweep';
@@ -38,9 +38,10 @@ export function knocksFeature(): Feature {
       });
     },
     hooks: {
-      clipLive: async (tx, { id, kind }) => {
-        if (kind === 'knock') await deliverKnockOf(tx, id);
+      clipLive: async (tx, clip) => {
+        if (clip.kind === 'knock') await deliverKnockOf(tx, clip);
       },
+      reportsCleared: (tx, { memberId }) => deliverWithheld(tx, memberId),
       clipRemoved: async (tx, { id, kind }) => {
         if (kind === 'knock') await cancelKnockOf(tx, id);
       },

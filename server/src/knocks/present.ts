@@ -11,7 +11,8 @@ import { joinable, namedPartner } from './life';
 function deliveryOf(knock: KnockRow, clip: ClipRow | null): Knock['delivery'] {
   if (knock.removed) return 'removed';
   if (knock.deliveredAt) return 'delivered';
-  return clip?.heldAt ? 'review' : 'screening';
+  // A live clip is undelivered only while reports hide its sender's.
+  return clip?.heldAt || clip?.status === 'live' ? 'review' : 'screening';
 }
 
 /** A Knock expires on time, whether or not the sweep has come by. */

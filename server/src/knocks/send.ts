@@ -99,7 +99,7 @@ async function createKnock(
     })
     .returning();
   const knock = only(rows);
-  if (clip.status === 'live') await deliverKnockOf(tx, clip.id);
+  if (clip.status === 'live') await deliverKnockOf(tx, clip);
   else announce(tx, knock);
   tx.emit(sender.id, 'me:changed', {});
   await tellPartner(tx, sender, knock);

@@ -1,3 +1,4 @@
+export { isWelcome } from './admission';
 export { openSparkTime } from './lifecycle';
 export { removeFromRooms, separateInRooms } from './partings';
 export { presentRoom } from './present';

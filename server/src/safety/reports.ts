@@ -28,6 +28,7 @@ export async function recountReports(
     .returning({ id: users.id });
   if (changed.length === 0) return false;
   tx.emit(memberId, 'me:changed', {});
+  if (!hidden) await tx.hook('reportsCleared', { memberId });
   return hidden;
 }
 

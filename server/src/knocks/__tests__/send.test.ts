@@ -11,6 +11,7 @@ import {
   sparkPair,
 } from '../../../testing/knocks';
 import { hasPostgres } from '../../../testing/postgres';
+import { decide, newModerator, report } from '../../../testing/safety';
 import { makeSpark } from '../../../testing/sparks';
 import { serverForSuite } from '../../../testing/suite';
 import { approveClip, removeClip } from '../../clips';
@@ -155,6 +156,25 @@ test("a suspended or hidden sender's Knock is withheld until they are cleared", 
   expect((await timeline(recipient, sparkId)).knocks).toEqual([]);
   await mark({ hiddenByReports: false });
   expect(await accept()).toBe('OK');
+});
+
+test('a Knock sent while reports hide its sender gets its 24 hours after their review', async () => {
+  const { sender, recipient, sparkId } = await sparkPair(server);
+  const reports = [];
+  for (const reporter of await server.members(3)) {
+    const message = await makeSpark(server, reporter, sender);
+    reports.push(await report(reporter, sender, { message }));
+  }
+  const knock = await sendKnock(server, sender, sparkId);
+  expect(knock.delivery).toBe('review');
+  await server.advance(3 * DAY_MS);
+  expect(await inbox(recipient)).toEqual([]);
+
+  const socket = await recipient.connect();
+  await decide(await newModerator(server), reports[0].id, 'dismiss');
+  expect((await socket.next('knock:new')).id).toBe(knock.id);
+  await server.advance(23 * HOUR_MS);
+  expect(await inbox(recipient)).toMatchObject([{ id: knock.id }]);
 });
 
 test('a recording that is taken in but cannot be decoded gives the Knock back', async () => {

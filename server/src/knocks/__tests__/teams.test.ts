@@ -108,6 +108,21 @@ test('a partner whom the recipient blocked is neither shown nor seated', async (
   expect((await accept(knock)).seatsLeft).toBe(4);
 });
 
+test("a partner's block keeps neither Join nor Accept from the pair", async () => {
+  await makeSpark(server, partner, recipient);
+  await recipient.post('/v1/blocks', { userId: partner.id });
+  const knock = await knockAsTeam();
+  await accept(knock);
+  await server.advance(2 * 60_000);
+  const joined = await sender.post(`/v1/knocks/${knock.id}/join`);
+  expect(seated(joined)).toEqual(ids(sender, recipient));
+
+  await server.advance(2 * 60_000);
+  const back = await sendKnock(server, recipient, sparkId);
+  const room = await sender.post(`/v1/knocks/${back.id}/accept`, { teamId });
+  expect(seated(room)).toEqual(ids(sender, recipient));
+});
+
 test('between the partners themselves a Knock is solo', async () => {
   const { sparks } = await partner.get('/v1/sparks');
   const knock = await sendKnock(server, sender, sparks[0].id, { teamId });
