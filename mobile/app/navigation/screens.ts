@@ -54,7 +54,7 @@ const ENTRIES: { [Name in RouteName]: ScreenEntry<Name> } = {
     dark: true,
     options: { gestureEnabled: false },
   },
-  Party: { component: PartyScreen, link: 'party' },
+  Party: { component: PartyScreen, link: 'party', needsTerms: true },
   Plus: { component: PlusScreen, link: 'plus' },
   Report: { component: ReportScreen, sheet: true },
   Settings: { component: SettingsScreen, link: 'settings' },
