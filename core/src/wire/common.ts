@@ -23,19 +23,25 @@ export const Paging = z.object({
 });
 
 /** Trimmed text that keeps to one of the rules in `TEXT`. */
-export function text(rule: TextRule): z.ZodString {
+export function text(rule: TextRule, typed = z.string()): z.ZodString {
   const messages = {
     tooShort: `needs at least ${rule.min} visible character(s)`,
     tooLong: `takes at most ${rule.max} characters`,
     unreadable: 'holds characters that cannot be shown',
   };
-  return z
-    .string()
-    .trim()
-    .superRefine((value, context) => {
-      const problem = textProblem(value, rule);
-      if (problem) context.addIssue(messages[problem]);
-    });
+  return typed.trim().superRefine((value, context) => {
+    const problem = textProblem(value, rule);
+    if (problem) context.addIssue(messages[problem]);
+  });
+}
+
+/** The same on one line: a pasted line break or run of spaces becomes one space. */
+export function line(rule: TextRule): z.ZodString {
+  const BREAKS = /[\t-\r \u0085\u2028\u2029]+/g;
+  return text(
+    rule,
+    z.string().overwrite(value => value.replace(BREAKS, ' '))
+  );
 }
 
 /** Who may call: anyone, any session (suspended too), an active member, a moderator. */

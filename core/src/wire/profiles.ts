@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../days';
 import { TEXT } from '../fields';
 import { Clip } from './clips';
-import { Id, text, Time, type Routes } from './common';
+import { Id, line, Time, type Routes } from './common';
 import type { Person } from './people';
 import { Team } from './teams';
 
@@ -58,9 +58,9 @@ export const Me = z.object({
 export type Me = z.infer<typeof Me>;
 
 export const ProfileChange = z.strictObject({
-  displayName: text(TEXT.name).optional(),
-  gender: text(TEXT.gender).nullish(),
-  interest: text(TEXT.interest).nullish(),
+  displayName: line(TEXT.name).optional(),
+  gender: line(TEXT.gender).nullish(),
+  interest: line(TEXT.interest).nullish(),
   timezone: TimeZone.optional(),
   acceptTerms: z.boolean().optional(),
   notifications: NotificationChoices.partial().optional(),

@@ -19,7 +19,10 @@ export function readContact(typed: string, country?: string): Contact {
   const text = typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .trim();
+    .replaceAll('’', "'")
+    .trim()
+    // A country code in brackets: (+44).
+    .replace(/^\(\s*\+/, '+(');
   if (text.includes('@')) {
     const address = text.toLowerCase();
     if (Email.safeParse(address).success) return { kind: 'email', address };

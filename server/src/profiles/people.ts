@@ -24,7 +24,7 @@ export function toPerson(
   const clipId = member.hiddenByReports ? null : member.liveClipId;
   return {
     id: member.id,
-    displayName: member.displayName,
+    displayName: member.displayName || 'New member',
     age: ageOn(member.birthDate, localDate(scope.now, member.timezone)),
     gender: member.gender ?? undefined,
     interest: member.interest ?? undefined,

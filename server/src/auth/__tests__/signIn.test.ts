@@ -3,6 +3,8 @@ import { MINUTE_MS } from '@lvm/core';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { apiClient, codeOf } from '../../../testing/client';
+import { giveClip } from '../../../testing/clips';
+import { meet } from '../../../testing/lounge';
 import { hasPostgres } from '../../../testing/postgres';
 import { serverForSuite } from '../../../testing/suite';
 import { sessions, signInCodes, users } from '../../schema';
@@ -41,6 +43,33 @@ describe('sign-in', () => {
       .from(users)
       .where(eq(users.id, byPhone.me.id));
     expect(row.contact).toBe('+14155550132');
+  });
+
+  test.each([
+    ['(+44) 7911 123456', '+447911123456'],
+    ['O’Brien@example.com', "o'brien@example.com"],
+  ])('reads %s as %s', async (typed, contact) => {
+    const { verify } = await askCode(server, typed);
+    await expect(verify({ contact })).resolves.toHaveProperty('token');
+  });
+
+  test('keeps a profile on one line, and names a member who gave no name', async () => {
+    const { token } = await (await askCode(server, 'no@example.com')).verify();
+    const member = apiClient(server.url, token);
+    await member.patch('/v1/me', { acceptTerms: true });
+    const { id } = await member.get('/v1/me');
+    const viewer = await server.signUp();
+    await giveClip(server, { id });
+    expect((await meet(viewer, member)).author.displayName).toBe('New member');
+
+    const pasted = {
+      displayName: 'Ana\r\n\n Maria',
+      interest: 'jazz\tand  tea',
+    };
+    expect(await member.patch('/v1/me', pasted)).toMatchObject({
+      displayName: 'Ana Maria',
+      interest: 'jazz and tea',
+    });
   });
 
   test.each(['', 'name@', 'a@b.com, c@d.com', '555', '4155550132', 'a\0@b.co'])(
