@@ -1,5 +1,5 @@
 import { DAY_MS, type ClipKind } from '@lvm/core';
-import { and, eq, max } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, max, or } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import { only } from '../platform/database';
 import type { Scope, Tx } from '../platform/platform';
@@ -63,18 +63,29 @@ function retire(tx: Tx, clip: ClipRow): Promise<ClipRow> {
   return changeClip(tx, clip, { status: 'removed', purgeAt, leaseEnd: null });
 }
 
+/** A later Lounge clip is live, or was screened and has since been removed. */
+async function isReplaced({ db }: Scope, clip: ClipRow): Promise<boolean> {
+  const later = and(
+    eq(clips.ownerId, clip.ownerId),
+    eq(clips.kind, 'lounge'),
+    gt(clips.createdAt, clip.createdAt),
+    or(
+      eq(clips.status, 'live'),
+      and(eq(clips.status, 'removed'), isNotNull(clips.aiScore))
+    )
+  );
+  return (await db.$count(clips, later)) > 0;
+}
+
 /** Makes a pending clip live, unless a later Lounge clip got there first. */
 export async function publish(tx: Tx, clip: ClipRow): Promise<void> {
   if (clip.kind === 'lounge') {
+    if (await isReplaced(tx, clip)) return void (await retire(tx, clip));
     const [shown] = await tx.db
       .select({ clip: clips })
       .from(users)
       .innerJoin(clips, eq(clips.id, users.liveClipId))
       .where(eq(users.id, clip.ownerId));
-    if (shown && shown.clip.createdAt > clip.createdAt) {
-      await retire(tx, clip);
-      return;
-    }
     if (shown) await retire(tx, shown.clip);
     await tx.db
       .update(users)

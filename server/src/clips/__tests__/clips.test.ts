@@ -11,7 +11,7 @@ import { codeOf } from '../../../testing/client';
 import { serverForSuite } from '../../../testing/suite';
 import { transact } from '../../platform/transact';
 import { clips, reports, users } from '../../schema';
-import { approveClip, purgeClips } from '..';
+import { approveClip, purgeClips, removeClip } from '..';
 import { readMember } from '../../profiles/people';
 import { FRAME_SIZE } from '../scorer';
 import { colorsOf, recording, settled, statusOf, upload } from './support';
@@ -205,6 +205,20 @@ describe('screening', () => {
     release(0);
     expect((await settled(member, earlier)).status).toBe('removed');
     expect(await shownClipId(member)).toBe(later.id);
+  });
+
+  it('does not bring a replaced take back when its successor is removed', async () => {
+    const member = await server.signUp();
+    const release = holdScreening();
+    const earlier = await upload(member, PLAIN);
+    await expect.poll(() => scorer).toHaveBeenCalled();
+    const later = await publish(member);
+    await transact(server.platform, [member.id], tx =>
+      removeClip(tx, later.id)
+    );
+    release(0);
+    expect((await settled(member, earlier)).status).toBe('removed');
+    expect(await shownClipId(member)).toBeNull();
   });
 });
 
