@@ -63,6 +63,10 @@ const SHOWABLE = sql`author.live_clip_id is not null
     and ${noRow(sql`${sparkWith(sql`team.partner_id`)} and s.status = 'ended'`)}
     and ${visible(sql`team.partner_id`)}))`;
 
+/** SQL: the author has a partner whom reports do not hide. */
+const AS_TEAM = sql`(team.partner_id is not null
+  and ${noRow(sql`${users} as p where p.id = team.partner_id and p.hidden_by_reports`)})`;
+
 /** SQL: the viewer has not seen the author's Team today, through the partner. */
 export const TEAM_UNSEEN = sql`(team.team_id is null
   or ${noRow(sql`${handouts} as h
@@ -106,15 +110,20 @@ export function finder({
         clipId: sql<string>`shown.live_clip_id`,
         plusUntil: sql`shown.plus_until`.mapWith(users.plusUntil),
         sample: sql<boolean>`shown.sample`,
-        teamId: sql<string | null>`shown.team_id`,
-        partnerId: sql<string | null>`shown.partner_id`,
+        teamId: sql<
+          string | null
+        >`case when shown.as_team then shown.team_id end`,
+        partnerId: sql<
+          string | null
+        >`case when shown.as_team then shown.partner_id end`,
         admirer: sql<boolean>`${admirer}`,
       })
       // "is true" saves planning the conditions as joins.
       .from(
         sql`(select ${VIEWER} as viewer_id, ${DAY} as day, ${NOW} as now) as visit,
         (${source}) as source, lateral (
-          select live_clip_id, plus_until, sample, team_id, partner_id
+          select live_clip_id, plus_until, sample, team_id, partner_id,
+            ${AS_TEAM} as as_team
           from ${users} as author
           left join ${partnerships} as team on team.user_id = author.id
           where author.id = source.author_id and (${also} and ${SHOWABLE}) is true

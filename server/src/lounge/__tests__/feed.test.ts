@@ -125,6 +125,14 @@ describe('a Team', () => {
     expect(await watch(viewer)).toHaveLength(1);
   });
 
+  it('is shown as its other partner alone while reports hide one', async () => {
+    const { viewer, pair } = await viewerAndTeam();
+    await change(pair[1], { hiddenByReports: true });
+    const seen = await watch(viewer);
+    expect(seen).toMatchObject([{ author: { id: pair[0].id } }]);
+    expect(seen[0]).not.toHaveProperty('team');
+  });
+
   it('is shown once though both were handed out before it formed', async () => {
     const [viewer, ...pair] = await filmed(server, 3);
     expect(await page(viewer)).toHaveLength(2);
