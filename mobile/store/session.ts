@@ -23,6 +23,10 @@ const slice = createSlice({
     limitsReceived(state, { payload }: PayloadAction<Limits>) {
       if (state.me) state.me.limits = payload;
     },
+    /** A queued Like is spent on arrival, so the new day's need no word from the server. */
+    dayEndedOffline({ me: member }) {
+      if (member) member.limits.likesLeft = member.limits.likesPerDay;
+    },
   },
   extraReducers: builder =>
     builder
@@ -40,7 +44,7 @@ const slice = createSlice({
       ),
 });
 
-export const { meReceived, limitsReceived } = slice.actions;
+export const { meReceived, limitsReceived, dayEndedOffline } = slice.actions;
 export const sessionReducer = accountReducer(slice, { persist: ['me'] });
 
 export const selectMe = (state: RootState): Me | null => state.session.me;

@@ -9,11 +9,11 @@ import { socket } from '../services/socket';
 import { dropAllTakes } from '../services/takes';
 import { deviceTimeZone } from '../utils/deviceTimeZone';
 import { isTransient } from '../utils/errors';
-import { callFailed } from './connection';
+import { callFailed, socketConnected } from './connection';
 import { serverEvent, signedIn, signedOut } from './events';
 import { listen } from './listen';
 import { refused } from './outbox';
-import { selectGate, selectMe } from './session';
+import { dayEndedOffline, selectGate, selectMe } from './session';
 import { forgetSession, refreshMe } from './sessionActions';
 import { showError } from './toast';
 
@@ -61,7 +61,10 @@ listen({
   },
 });
 
-listen({ matcher: service.matchFulfilled, effect: tellSignOuts });
+listen({
+  matcher: isAnyOf(service.matchFulfilled, socketConnected),
+  effect: tellSignOuts,
+});
 
 // A recording must not wait for whoever signs in next.
 listen({ actionCreator: signedOut, effect: dropAllTakes });
@@ -76,6 +79,15 @@ listen({
     } else if (error.code === 'SUSPENDED' && gate !== 'suspended') {
       dispatch(refreshMe());
     }
+  },
+});
+
+listen({
+  actionCreator: callFailed,
+  effect: ({ payload: error }, { dispatch, getState }) => {
+    const resetsAt = selectMe(getState())?.limits.resetsAt;
+    const ended = resetsAt && Date.parse(resetsAt) <= serverNow();
+    if (ended && error.code === 'OFFLINE') dispatch(dayEndedOffline());
   },
 });
 

@@ -47,12 +47,14 @@ test('a sign-out made offline reaches the server later, once, also after a resta
   const app = await startApp({ me: null, routes });
   await app.store.dispatch(beginSession({ token: 'next', me: aMe() }));
   app.http.routes['GET /v1/me'] = aMe();
+  await settle();
   app.http.routes[route] = {};
+  app.http.calls.length = 0;
   await moveApp('active');
   await moveApp('active');
   expect(
     app.http.callsTo(route).map(call => call.headers.get('authorization'))
-  ).toEqual(['Bearer test-token', 'Bearer test-token']);
+  ).toEqual(['Bearer test-token']);
   expect(await SecureStore.getItemAsync('signOuts')).toBeNull();
 });
 
@@ -112,6 +114,16 @@ test("limits renew at the server's midnight, whatever the phone's clock says", a
   await settle(50_000);
   expect(selectLimits(app.store.getState()).likesLeft).toBe(0);
   await settle(12_000);
+  expect(selectLimits(app.store.getState()).likesLeft).toBe(50);
+});
+
+test('Likes renew at midnight with no network too', async () => {
+  const limits = { likesLeft: 0, resetsAt: inAnHour() };
+  const app = await startApp({ me: aMe({ limits }) });
+  await app.goOffline();
+  await settle(HOUR_MS - 10_000);
+  expect(selectLimits(app.store.getState()).likesLeft).toBe(0);
+  await settle(15_000);
   expect(selectLimits(app.store.getState()).likesLeft).toBe(50);
 });
 
