@@ -14,7 +14,8 @@ test('an idle device offers an accepted Knock, and leaves a call on another alon
   const idle = await openAs(sender, '/settings');
   const phone = await openAs(sender, '/party');
   await button(phone, 'Join').click();
-  await expect(tile(phone, 'You')).toBeVisible();
+  const partying = async () => (await sender.get('/v1/party')).rooms[0].members;
+  await expect.poll(partying).toMatchObject([{ state: 'present' }]);
 
   await recipient.post(`/v1/knocks/${knock.id}/accept`);
   for (const page of [idle, phone]) {
@@ -22,8 +23,11 @@ test('an idle device offers an accepted Knock, and leaves a call on another alon
   }
   await expect(button(idle, 'Sign out')).toBeVisible();
   await expect(tile(phone, 'You')).toBeVisible();
-  const { rooms } = await sender.get('/v1/party');
-  expect(rooms[0].members).toMatchObject([{ state: 'present' }]);
+  expect(await partying()).toMatchObject([{ state: 'present' }]);
+
+  await button(phone, 'Join').click();
+  await expect(tile(phone, 'Sample Ben')).toBeVisible();
+  await expect(idle.getByTestId('ring')).toBeHidden();
 });
 
 test('a reopened app does not take the seat from the device moved to', async ({

@@ -10,6 +10,7 @@ import { selectHiddenIds } from '../store/hidden';
 import { useAppDispatch, useAppSelector, useAppStore } from '../store/hooks';
 import { selectConsentingKnockId } from '../store/knocks';
 import { haptics } from '../utils/haptics';
+import { newId } from '../utils/newId';
 import type { AppStore } from '../store';
 
 /** Screens that nobody is pulled away from. */
@@ -105,8 +106,10 @@ export function useRings(): Rings {
     },
     decline(ring) {
       forget(ring);
+      // As a visit of its own, so that a call on another device goes on.
+      const visit = { roomId: ring.roomId, visitId: newId() };
       // If this cannot be sent, the ring is offered again on reconnecting.
-      socket.send('room:leave', { roomId: ring.roomId }).catch(() => undefined);
+      socket.send('room:leave', visit).catch(() => undefined);
     },
   };
 }

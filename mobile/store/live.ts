@@ -34,3 +34,7 @@ export const selectStay = (state: RootState): Stay | null => state.live.stay;
 listenFor(serverEvent('room:out'), (_out, { dispatch }) =>
   dispatch(api.util.invalidateTags(['Rings', 'Party']))
 );
+
+listenFor(serverEvent('room:ringEnded'), (_ring, { dispatch }) =>
+  dispatch(api.util.invalidateTags(['Rings']))
+);

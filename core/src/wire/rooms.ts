@@ -106,8 +106,11 @@ export const roomCommands = {
     }),
     answer: Room,
   },
-  /** Leaves, or turns down a ring and any seat held with it. */
-  'room:leave': { payload: InRoom, answer: Empty },
+  /** Leaves, or turns down a ring and any seat held with it. With `visitId`, another visit's seat stays. */
+  'room:leave': {
+    payload: InRoom.extend({ visitId: Id.optional() }),
+    answer: Empty,
+  },
   /** A seat starts with both off, and keeps them across a drop. */
   'room:devices': {
     payload: InRoom.extend({ microphone: z.boolean(), camera: z.boolean() }),
@@ -118,6 +121,8 @@ export const roomCommands = {
 export interface RoomEvents {
   'room:update': Room;
   'room:ring': Ring;
+  /** Answered or turned down on some device, or withdrawn. */
+  'room:ringEnded': { roomId: string };
   /** This device no longer has its seat. */
   'room:out': {
     roomId: string;

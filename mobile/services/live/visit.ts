@@ -130,10 +130,9 @@ export class Visit {
   }
 
   private freeSeat(): void {
+    const { roomId, visitId } = this.entry;
     // If this cannot be sent, the seat lapses by itself.
-    socket
-      .send('room:leave', { roomId: this.entry.roomId })
-      .catch(() => undefined);
+    socket.send('room:leave', { roomId, visitId }).catch(() => undefined);
   }
 
   private async enter(attempt: number, failures = 0): Promise<void> {

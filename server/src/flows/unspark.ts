@@ -1,6 +1,7 @@
 import { cancelKnocks } from '../knocks/cancel';
 import type { Platform, Scope, Tx } from '../platform/platform';
 import { transact } from '../platform/transact';
+import { withdrawCallsBetween } from '../rooms';
 import { activeSpark, endSpark } from '../sparks';
 import { endTeamsBetween } from '../teams';
 
@@ -9,6 +10,7 @@ export async function partWays(tx: Tx, a: string, b: string): Promise<void> {
   const spark = await endSpark(tx, a, b);
   if (spark) await cancelKnocks(tx, spark.id);
   await endTeamsBetween(tx, a, b);
+  await withdrawCallsBetween(tx, a, b);
 }
 
 export function unspark(

@@ -82,16 +82,12 @@ async function meet(tx: Tx, knock: KnockRow, callerId: string): Promise<Room> {
   const from = await duoIfStill(tx, knock.fromUserId, knock.teamId);
   const to = await duoIfStill(tx, knock.toUserId, knock.toTeamId);
   const [mine, theirs] = callerId === knock.toUserId ? [to, from] : [from, to];
-  const [otherId] = theirs.memberIds;
-  if (!(await canSee(tx, callerId, otherId))) throw knockClosed();
+  if (!(await canSee(tx, callerId, theirs.memberIds[0]))) throw knockClosed();
 
   const room = await openSparkTime(tx, sparkId);
   // A partner's block must neither keep the pair apart nor come to light.
   const [, partnerId] = mine.memberIds;
-  const together =
-    partnerId &&
-    (await canSee(tx, partnerId, otherId)) &&
-    (await isWelcome(tx, room, partnerId));
+  const together = partnerId && (await isWelcome(tx, room, partnerId));
   await takeSeats(tx, room, together ? mine : solo(callerId));
   const call = { byUserId: callerId, reason: 'knock', knockId } as const;
   await takeSeats(tx, room, theirs, call);

@@ -6,7 +6,7 @@ import { canSee } from '../profiles/visibility';
 import { notify } from '../push/notify';
 import { clips, knocks, type ClipRow } from '../schema';
 import { touchSpark } from '../sparks';
-import { announce, changeKnocks, purgeTime } from './life';
+import { announce, changeKnocks, purgeTime, unanswered } from './life';
 import { presentKnock } from './present';
 
 const undelivered = [eq(knocks.status, 'sent'), isNull(knocks.deliveredAt)];
@@ -57,4 +57,16 @@ export async function deliverWithheld(tx: Tx, senderId: string): Promise<void> {
       and(eq(clips.ownerId, senderId), eq(clips.status, 'live'), ...undelivered)
     );
   for (const { clipId } of withheld) await deliver(tx, clipId);
+}
+
+/** These leave their inboxes while reports hide the sender's clips, and return after. */
+export async function announceUnanswered(
+  tx: Tx,
+  senderId: string
+): Promise<void> {
+  const open = await tx.db
+    .select()
+    .from(knocks)
+    .where(and(eq(knocks.fromUserId, senderId), unanswered(tx.now)));
+  for (const knock of open) announce(tx, knock);
 }

@@ -4,7 +4,7 @@ import type { Feature } from '../platform/feature';
 import type { Rate } from '../platform/limiter';
 import { acceptKnock, declineKnock, joinKnock, noteMeeting } from './answer';
 import { cancelKnockOf, dropTeam, refundKnockOf } from './cancel';
-import { deliverKnockOf, deliverWithheld } from './deliver';
+import { announceUnanswered, deliverKnockOf, deliverWithheld } from './deliver';
 import { readInbox, readKnock, readTimeline } from './lists';
 import { sendKnock } from './send';
 import { sweepKnocks } from './sweep';
@@ -41,7 +41,10 @@ export function knocksFeature(): Feature {
       clipLive: async (tx, clip) => {
         if (clip.kind === 'knock') await deliverKnockOf(tx, clip);
       },
-      reportsCleared: (tx, { memberId }) => deliverWithheld(tx, memberId),
+      hiddenByReports: async (tx, { memberId, hidden }) => {
+        await announceUnanswered(tx, memberId);
+        if (!hidden) await deliverWithheld(tx, memberId);
+      },
       clipRemoved: async (tx, { id, kind }) => {
         if (kind === 'knock') await cancelKnockOf(tx, id);
       },

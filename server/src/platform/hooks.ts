@@ -17,8 +17,8 @@ export interface HookEvents {
   clipRemoved: ClipRow;
   /** An upload could not be made to play, and is about to be removed. */
   clipFailed: ClipRow;
-  /** Too few reports are still open to hide this member, who is locked. */
-  reportsCleared: { memberId: string };
+  /** Open reports now hide this member's clips, or no longer do. They are locked. */
+  hiddenByReports: { memberId: string; hidden: boolean };
   /** Both partners are locked. */
   teamEnded: { teamId: string; memberIds: string[] };
   /** Someone came in; `presentIds` is everyone who is now there. The room is locked. */

@@ -3,7 +3,7 @@ import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Scope, Tx } from '../platform/platform';
 import { notFound, Refusal } from '../platform/refusal';
 import type { Duo } from '../profiles/duo';
-import { visibleTo } from '../profiles/visibility';
+import { blockBetween, visibleTo } from '../profiles/visibility';
 import {
   roomGuests,
   roomMembers,
@@ -17,11 +17,17 @@ export function roomClosed(): Refusal {
   return new Refusal('ROOM_CLOSED', 'This room has closed.');
 }
 
-/** SQL: the member is neither barred from the room nor in a block with anyone seated there. */
+/** SQL: the member is not barred from the room, nor in a block with anyone seated there or, as a guest, with its pair. */
 export function welcomes(roomId: SQLWrapper, userId: string, now: Date): SQL {
   return sql`(not exists (select from ${roomMembers} as seat
       where seat.room_id = ${roomId} and seat.left_at is null
         and not ${visibleTo(userId, sql`seat.user_id`, now)})
+    and not exists (select from ${rooms} as room
+      join ${sparks} as pair on pair.id = room.spark_id
+      where room.id = ${roomId}
+        and ${userId} not in (pair.user_a_id, pair.user_b_id)
+        and (${blockBetween(userId, sql`pair.user_a_id`)}
+          or ${blockBetween(userId, sql`pair.user_b_id`)}))
     and not exists (select from ${roomGuests} as guest
       where guest.room_id = ${roomId} and guest.user_id = ${userId}
         and guest.barred))`;

@@ -67,9 +67,7 @@ function registerCommands({ command, platform }: Api): void {
   });
 
   command('room:leave', async ({ member, payload }) => {
-    await transact(platform, [member.id], tx =>
-      leave(tx, member.id, payload.roomId)
-    );
+    await transact(platform, [member.id], tx => leave(tx, member.id, payload));
     return {};
   });
 

@@ -21,6 +21,9 @@ export async function invite(
   await activeSparkWith(tx, byUserId, userId);
   if (seated(userId)) return;
   if (!(await isWelcome(tx, room, userId))) throw notFound();
+  if (room.kind === 'sparkTime' && !(await isWelcome(tx, room, byUserId))) {
+    throw notFound();
+  }
   if (room.kind === 'party' && partyRefusal(tx.member(userId), tx.now)) {
     throw new Refusal('PARTY_CLOSED', 'Party Time is not open for them now.');
   }

@@ -61,7 +61,8 @@ export async function enter(
     joinedAt: seat.joinedAt ?? tx.now,
     expiresAt: after(tx.now, ROOM.reconnectMs),
   });
-  await stopRinging(tx, roomId, userId);
+  // The device may be unattended, so the member's others ring until one is tapped.
+  if (!entry.untapped) await stopRinging(tx, roomId, userId);
   tx.afterCommit(() => socket.join(room.channelName));
   await tx.hook('roomEntered', {
     room: await publish(tx, roomId, { status: 'live' }),
@@ -76,12 +77,15 @@ export async function enter(
 export async function leave(
   tx: Tx,
   userId: string,
-  roomId: string
+  { roomId, visitId }: CommandPayload<'room:leave'>
 ): Promise<void> {
   const [room] = await lockRooms(tx, [roomId]);
   if (!room) return;
   if (await stopRinging(tx, roomId, userId)) await publish(tx, roomId);
-  await freeSeats(tx, [userId], seat => seat.roomId === roomId, 'left');
+  const own = (seat: SeatRow): boolean =>
+    seat.roomId === roomId &&
+    (!visitId || seat.state === 'held' || seat.visitId === visitId);
+  await freeSeats(tx, [userId], own, 'left');
 }
 
 /** The seat that this very socket sits in, with its room locked. */
@@ -107,6 +111,7 @@ export async function setDevices(
   const seat = await lockSeatOn(tx, userId, socketId);
   const here = found(seat?.roomId === roomId ? seat : undefined);
   await changeSeat(tx, here, { microphone, camera });
+  if (microphone || camera) await stopRinging(tx, roomId, userId);
   await publish(tx, roomId);
 }
 

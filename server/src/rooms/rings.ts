@@ -82,7 +82,9 @@ export async function stopRinging(
       )
     )
     .returning();
-  return stopped.length > 0;
+  if (stopped.length === 0) return false;
+  tx.emit(userId, 'room:ringEnded', { roomId });
+  return true;
 }
 
 export async function ringsFor(scope: Scope, userId: string): Promise<Ring[]> {

@@ -76,15 +76,13 @@ export async function takeSeats(
   if (room.status === 'closed') throw roomClosed();
   requireFreeSeats(room, seats, newcomers.length);
 
-  // Nobody has seats held in two rooms.
-  await freeSeats(
-    tx,
-    duo.memberIds,
-    seat =>
+  // A tap gives up seats held elsewhere; being called costs none.
+  if (!call) {
+    const givenUp = (seat: SeatRow): boolean =>
       seat.roomId !== room.id &&
-      (seat.state === 'held' || (seat.userId === leaderId && !call)),
-    'moved'
-  );
+      (seat.state === 'held' || seat.userId === leaderId);
+    await freeSeats(tx, duo.memberIds, givenUp, 'moved');
+  }
   for (const userId of newcomers) {
     await tx.db.insert(roomMembers).values({
       roomId: room.id,

@@ -28,7 +28,7 @@ export async function recountReports(
     .returning({ id: users.id });
   if (changed.length === 0) return false;
   tx.emit(memberId, 'me:changed', {});
-  if (!hidden) await tx.hook('reportsCleared', { memberId });
+  await tx.hook('hiddenByReports', { memberId, hidden });
   return hidden;
 }
 

@@ -159,18 +159,22 @@ test("a suspended or hidden sender's Knock is withheld until they are cleared", 
 });
 
 test('a Knock sent while reports hide its sender gets its 24 hours after their review', async () => {
-  const { sender, recipient, sparkId } = await sparkPair(server);
+  const { sender, recipient, sparkId } = await sparkPair(server, {
+    plus: true,
+  });
+  const earlier = await sendKnock(server, sender, sparkId);
+  const socket = await recipient.connect();
   const reports = [];
   for (const reporter of await server.members(3)) {
     const message = await makeSpark(server, reporter, sender);
     reports.push(await report(reporter, sender, { message }));
   }
+  expect((await socket.next('knock:update')).id).toBe(earlier.id);
   const knock = await sendKnock(server, sender, sparkId);
   expect(knock.delivery).toBe('review');
   await server.advance(3 * DAY_MS);
   expect(await inbox(recipient)).toEqual([]);
 
-  const socket = await recipient.connect();
   await decide(await newModerator(server), reports[0].id, 'dismiss');
   expect((await socket.next('knock:new')).id).toBe(knock.id);
   await server.advance(23 * HOUR_MS);
