@@ -41,6 +41,10 @@ function invalid(): Refusal {
   );
 }
 
+function brokenOff(): Refusal {
+  return new Refusal('INVALID_INPUT', 'The upload broke off.');
+}
+
 async function* withinLimit(body: Readable): AsyncGenerator<Buffer> {
   let bytes = 0;
   try {
@@ -51,7 +55,7 @@ async function* withinLimit(body: Readable): AsyncGenerator<Buffer> {
       yield chunk;
     }
   } catch {
-    throw new Refusal('INVALID_INPUT', 'The upload broke off.');
+    throw brokenOff();
   }
   body.resume();
   if (bytes > CLIP.maxBytes) throw tooLarge();
@@ -76,6 +80,8 @@ async function takeIn(
   const id = await beginIntake(platform, workshop.path(SOURCE));
   return transact(platform, [member.id], async tx => {
     tx.actor(member.id);
+    // A member who discards a recording while it is measured is told that it was not sent.
+    if (!call.request.socket.writable) throw brokenOff();
     await finishIntake(tx, id);
     const values = { id, durationSec, recipe };
     const clip = await insertClip(tx, member.id, kind, values);

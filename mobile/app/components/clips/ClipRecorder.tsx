@@ -64,18 +64,24 @@ export function ClipRecorder({
   const [question, setQuestion] = useState<{ discard(): void }>();
   const { take, problem, recording, viewfinder } = capture;
 
+  function ask(discard: () => void): void {
+    if (recording) capture.stop();
+    // Or the recording could be sent while the member decides whether to discard it.
+    if (upload.phase === 'uploading') upload.reset();
+    setQuestion({ discard });
+  }
+
   usePreventRemove(recording || take !== undefined, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
-    if (upload.isFinishing()) return leave();
-    if (recording) capture.stop();
-    setQuestion({ discard: leave });
+    if (upload.isFinishing()) leave();
+    else ask(leave);
   });
 
   function retake(): void {
     upload.reset();
     capture.restart();
   }
-  const askToRetake = (): void => setQuestion({ discard: retake });
+  const askToRetake = (): void => ask(retake);
 
   return (
     <View
@@ -181,7 +187,7 @@ export function ClipRecorder({
       )}
 
       <ConfirmDialog
-        visible={question !== undefined && upload.phase !== 'finishing'}
+        visible={question !== undefined}
         destructive
         title={t('clips.discard.title')}
         body={t('clips.discard.body')}

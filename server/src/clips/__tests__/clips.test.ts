@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { cpSync, existsSync } from 'node:fs';
 import { request } from 'node:http';
 import { dirname, join } from 'node:path';
@@ -9,6 +10,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { codeOf } from '../../../testing/client';
 import { serverForSuite } from '../../../testing/suite';
+import { until } from '../../../testing/until';
 import { transact } from '../../platform/transact';
 import { clips, reports, users } from '../../schema';
 import { approveClip, purgeClips, removeClip } from '..';
@@ -122,6 +124,31 @@ describe('an upload', () => {
     expect(
       await post(member, {}, Array(102).fill(Buffer.alloc(2 ** 20)))
     ).toMatchObject(tooLarge);
+  });
+
+  it('that its member gives up before the answer becomes no clip', async () => {
+    const member = await server.signUp();
+    const { files } = server.platform;
+    const put = files.put;
+    const call = request(`${server.url}/v1/clips?kind=lounge`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${member.token}` },
+    });
+    let workshop;
+    vi.spyOn(files, 'put').mockImplementation(async (key, path) => {
+      if (key.endsWith('/source')) {
+        const hungUp = once(call, 'error');
+        // The server ends its side in turn, and that is the client's error.
+        call.socket.end();
+        await hungUp;
+        workshop = dirname(path);
+      }
+      await put(key, path);
+    });
+    call.end(recording(PLAIN));
+    await until(() => workshop && !existsSync(workshop));
+    files.put.mockRestore();
+    expect(await server.db.$count(clips, eq(clips.ownerId, member.id))).toBe(0);
   });
 
   it('needs the terms, and is only for its owner to follow', async () => {
