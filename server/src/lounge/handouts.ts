@@ -35,13 +35,23 @@ export async function markUnplayable(
     );
 }
 
+const AS_HANDED_OUT = sql`author.live_clip_id = source.clip_id and ${TEAM_UNSEEN}`;
+
 /** Clips handed out and not viewed that may still be shown, in their order. */
 export const stillOnOffer = finder({
   source: sql`select author_id, clip_id, admirer from ${handouts}
     where viewer_id = ${VIEWER} and viewed_at is null and not unplayable
     order by position, handed_at desc`,
-  also: sql`author.live_clip_id = source.clip_id and ${TEAM_UNSEEN}`,
+  also: AS_HANDED_OUT,
   admirer: sql`source.admirer`,
+});
+
+/** Today's clips that would not play some minutes ago, when the fault may have been the link's or the store's. */
+export const worthAnotherTry = finder({
+  source: sql`select author_id, clip_id from ${handouts}
+    where viewer_id = ${VIEWER} and day = ${DAY} and viewed_at is null
+      and unplayable and handed_at <= ${NOW} - interval '5 minutes'`,
+  also: AS_HANDED_OUT,
 });
 
 export interface Ledger {

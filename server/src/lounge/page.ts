@@ -12,6 +12,7 @@ import {
   markUnplayable,
   stillOnOffer,
   todaysLedger,
+  worthAnotherTry,
   type Ledger,
 } from './handouts';
 import { Lineup } from './lineup';
@@ -94,6 +95,7 @@ async function choose(
   const room = Math.max(0, Math.min(size - page.length, allowed - handed));
   const turns = admirersTurns(visit, { handed, admirers }, room);
   page.push(...(await newAuthors(visit, lineup, tickets, turns)));
+  if (page.length === 0) offer(await worthAnotherTry(visit), allowed);
   return { page, sharedFirst };
 }
 

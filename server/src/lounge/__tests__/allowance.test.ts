@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@lvm/core';
+import { DAY_MS, MINUTE_MS } from '@lvm/core';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
@@ -127,6 +127,14 @@ describe('clips handed out', () => {
     const rest = await page(viewer);
     expect(rest).toHaveLength(10);
     expect(await page(viewer, 30, rest.slice(0, 2))).toHaveLength(8);
+  });
+
+  it('come again after an outage in which none would play', async () => {
+    const viewer = await server.signUp();
+    let failed = await page(viewer);
+    while (failed.length > 0) failed = await page(viewer, 30, failed);
+    await server.advance(5 * MINUTE_MS);
+    expect(new Set(idsOf(await watch(viewer))).size).toBe(60);
   });
 
   it('are not replaced by Liking them with no view', async () => {
