@@ -37,7 +37,7 @@ test('Plus renews, is restored, and after cancelling lasts to the end of its per
   await server.setClock('2031-03-10T12:00:00Z');
   const page = await openAs(await server.signUp(), '/plus');
   await button(page, 'Restore purchase').click();
-  await expect(page.getByText('No purchase was found')).toBeVisible();
+  await expect(page.getByText('nothing to restore')).toBeVisible();
   await page.getByRole('radio', { name: /Weekly/ }).click();
   await button(page, 'Get Plus Weekly').click();
   await expect(page.getByText('Renews on 17 Mar 2031')).toBeVisible();

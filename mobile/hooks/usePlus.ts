@@ -35,18 +35,18 @@ export function usePlus(): PlusActions {
 
   async function send(receipt: string | null): Promise<void> {
     if (receipt === null) return;
-    const error = await dispatch(redeem(receipt));
+    const { error } = await dispatch(redeem(receipt));
     if (error) throw error;
     haptics.success();
   }
 
   async function restore(): Promise<void> {
     const receipts = await billing.restore();
-    const errors = await Promise.all(receipts.map(r => dispatch(redeem(r))));
-    const unsent = errors.find(error => error && isTransient(error));
-    if (unsent) throw unsent;
+    const sent = await Promise.all(receipts.map(r => dispatch(redeem(r))));
+    const unsent = sent.find(({ error }) => error && isTransient(error));
+    if (unsent) throw unsent.error;
     // The device may also hold other accounts' receipts, which are refused.
-    const found = errors.some(error => !error);
+    const found = sent.some(({ data }) => data && data.status !== 'expired');
     toast.show(t(found ? 'plus.restored' : 'plus.nothingToRestore'));
   }
 

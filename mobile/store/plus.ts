@@ -1,10 +1,21 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { SECOND_MS, type Subscription } from '@lvm/core';
+import {
+  createAction,
+  createSlice,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { plusApi } from '../services/api/plus';
 import { isTransient } from '../utils/errors';
 import { accountReducer } from './accountReducer';
 import { socketConnected } from './connection';
+import { signedOut } from './events';
 import { listen } from './listen';
 import type { AppThunk, RootState } from '.';
+
+const RESEND_MS = 30 * SECOND_MS;
+
+const unanswered = createAction('plus/unanswered');
 
 /** Receipts that the server has yet to answer, so that no purchase is lost. */
 const slice = createSlice({
@@ -25,25 +36,28 @@ export const plusReducer = accountReducer(slice, { persist: ['receipts'] });
 export const selectReceiptWaits = (state: RootState): boolean =>
   state.plus.receipts.length > 0;
 
-/** Sends a receipt, and answers with the error if it failed. */
-export function redeem(receipt: string): AppThunk<Promise<unknown>> {
+/** Sends a receipt, which is kept until the server gives its verdict. */
+export function redeem(
+  receipt: string
+): AppThunk<Promise<{ data?: Subscription; error?: unknown }>> {
   return async dispatch => {
     dispatch(slice.actions.held(receipt));
-    const { error } = await dispatch(
-      plusApi.endpoints.redeemReceipt.initiate(receipt)
+    const outcome = await dispatch(
+      plusApi.endpoints.redeemReceipt.initiate(receipt, { track: false })
     );
-    if (!error || !isTransient(error)) {
-      dispatch(slice.actions.answered(receipt));
-    }
-    return error;
+    const waits = outcome.error && isTransient(outcome.error);
+    dispatch(waits ? unanswered() : slice.actions.answered(receipt));
+    return outcome;
   };
 }
 
 listen({
-  actionCreator: socketConnected,
-  async effect(_, { dispatch, getState }) {
-    for (const receipt of getState().plus.receipts) {
-      await dispatch(redeem(receipt));
+  matcher: isAnyOf(socketConnected, unanswered, signedOut),
+  async effect(action, store) {
+    store.cancelActiveListeners();
+    if (unanswered.match(action)) await store.delay(RESEND_MS);
+    for (const receipt of store.getState().plus.receipts) {
+      await store.pause(store.dispatch(redeem(receipt)));
     }
   },
 });

@@ -37,11 +37,12 @@ export const plus = {
   likesToday: '%{left} of %{limit} Likes left today',
   restore: 'Restore purchase',
   restored: 'Your purchase is restored.',
-  nothingToRestore: 'No purchase was found for this account.',
+  nothingToRestore:
+    "This account has no current purchase, so there's nothing to restore.",
   cancel: 'Cancel subscription',
   cancelTitle: 'Cancel Plus?',
   cancelBody: 'You keep Plus until %{date}, and are not charged again.',
   keep: 'Keep Plus',
   manage: { canceled: 'Resume subscription', past_due: 'Manage subscription' },
-  waiting: "Your purchase is saved, and will be confirmed when you're online.",
+  waiting: 'Your purchase is saved, and will be confirmed as soon as possible.',
 };
