@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 import { selectGate } from '../../../store/session';
 import { aMe, renderScreen, settle } from '../../../testing';
 import { BirthDateScreen } from '../BirthDateScreen';
@@ -51,6 +52,28 @@ test('a pasted code signs a known member in', async () => {
     code: '123456',
     timezone: 'UTC',
   });
+  expect(selectGate(app.store.getState())).toBe('member');
+});
+
+test('a time zone that the server does not know keeps no one out', async () => {
+  getCalendars.mockReturnValueOnce([{ timeZone: 'GMT+03:00' }]);
+  const me = aMe();
+  const app = await renderScreen(CodeScreen, {
+    me: null,
+    params: { request },
+    routes: {
+      'GET /v1/me': me,
+      [VERIFY]: ({ body }) =>
+        body.timezone === 'Etc/GMT-3'
+          ? { token: 't', me }
+          : { code: 'INVALID_INPUT', message: '' },
+    },
+  });
+  const offset = jest.spyOn(Date.prototype, 'getTimezoneOffset');
+  offset.mockReturnValue(-180);
+  type('Code', '123456');
+  await press('Continue');
+  offset.mockRestore();
   expect(selectGate(app.store.getState())).toBe('member');
 });
 
