@@ -1,4 +1,4 @@
-import { remaining, type Limits, type Me } from '@lvm/core';
+import { FREE, remaining, type Limits, type Me } from '@lvm/core';
 import {
   createSelector,
   createSlice,
@@ -23,9 +23,12 @@ const slice = createSlice({
     limitsReceived(state, { payload }: PayloadAction<Limits>) {
       if (state.me) state.me.limits = payload;
     },
-    /** A queued Like is spent on arrival, so the new day's need no word from the server. */
-    dayEndedOffline({ me: member }) {
-      if (member) member.limits.likesLeft = member.limits.likesPerDay;
+    /** A new day's allowance needs no word from the server, which checks it on arrival. */
+    dayEndedOffline(state) {
+      const limits = state.me?.limits;
+      if (!limits) return;
+      limits.likesLeft = limits.likesPerDay;
+      if (limits.viewsLeft !== null) limits.viewsLeft = FREE.viewsPerDay;
     },
   },
   extraReducers: builder =>

@@ -16,7 +16,7 @@ export const accountApi = api.injectEndpoints({
   endpoints: build => ({
     service: build.query<Service, void>({
       query: () => ({ url: '/health', timeout: HEALTH_TIMEOUT_MS }),
-      extraOptions: { once: true },
+      extraOptions: { once: true, vital: true },
       transformResponse: (service: Service) => {
         setServerNow(service.now);
         return service;

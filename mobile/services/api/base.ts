@@ -24,6 +24,8 @@ const RETRIES = 2;
 export interface CallOptions {
   /** Never repeat this call by itself. */
   once?: boolean;
+  /** A server that fails this call is down, even if its proxy answers. */
+  vital?: boolean;
 }
 
 const fetchJson = fetchBaseQuery({
@@ -41,7 +43,7 @@ const callOnce: BaseQueryFn<
   unknown,
   ApiError,
   CallOptions
-> = async (args, context) => {
+> = async (args, context, options?: CallOptions) => {
   const token = sessionToken();
   const { data, error } = await fetchJson(args, context, {});
   // An answer that outlived its session must not reach the next account.
@@ -59,7 +61,8 @@ const callOnce: BaseQueryFn<
     : silent
       ? OFFLINE
       : UNAVAILABLE;
-  context.dispatch(callFailed(failure));
+  const down = options?.vital && failure.code === 'UNAVAILABLE';
+  context.dispatch(callFailed(down ? OFFLINE : failure));
   return { error: failure };
 };
 

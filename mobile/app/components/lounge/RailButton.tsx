@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH, type ColorName } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
@@ -27,6 +27,8 @@ export function RailButton({
   children,
 }: PropsWithChildren<RailButtonProps>): ReactElement {
   const colors = useColors();
+  // A moment can run out under the finger, and the press is meant for that moment.
+  const meant = useRef<() => void>(null);
   const disc = {
     width: size,
     height: size,
@@ -42,7 +44,13 @@ export function RailButton({
     <Tappable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPressIn={() => {
+        meant.current = onPress;
+      }}
+      onPress={() => {
+        (meant.current ?? onPress)();
+        meant.current = null;
+      }}
       style={styles.button}
     >
       <View style={[styles.disc, disc]}>{children}</View>

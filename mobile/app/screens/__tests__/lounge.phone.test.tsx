@@ -170,6 +170,38 @@ describe('a moment', () => {
       'slow0'
     );
   });
+
+  it('is kept for later when it is the server that fails', async () => {
+    onNetwork('cellular');
+    const { http } = await openLounge([...moments(1, 'slow'), ...moments(5)]);
+    const health = http.routes['GET /health'];
+    http.routes['GET /health'] = { code: 'UNAVAILABLE', message: '' };
+    act(() => players[0].setStatus('error'));
+    await settle(100);
+    expect(playing()[0].uri).toMatch(/^file:.*clip0/);
+
+    http.routes['GET /health'] = health;
+    await settle(2000);
+    fireEvent.press(screen.getByLabelText('Skip'));
+    await settle(100);
+    const pages = http.callsTo('GET /v1/lounge');
+    expect(pages.filter(({ query }) => query.unplayable)).toEqual([]);
+    expect(players[2].uri).toMatch(/slow0/);
+  });
+
+  it('that runs out under the finger still gets the Like', async () => {
+    const { http } = await openLounge(moments(2));
+    const like = () => screen.getByLabelText(/^Like,/);
+    fireEvent(like(), 'pressIn');
+    await pass(10_100);
+    expect(onScreen()).toBe('Sample 1');
+    fireEvent.press(like());
+    // A screen reader presses with no touch before it.
+    fireEvent.press(like());
+    await settle(100);
+    const liked = http.callsTo('POST /v1/likes').map(({ body }) => body.clipId);
+    expect(liked).toEqual(['clip0', 'clip1']);
+  });
 });
 
 describe('the players', () => {
@@ -293,6 +325,12 @@ describe('the clips kept on the phone', () => {
       await pass(10_100);
     }
     expect(screen.getByTestId('plus-upsell')).toBeTruthy();
+  });
+
+  it("do not end in yesterday's limit after midnight", async () => {
+    await restartOffline({ viewsLeft: 0 }, DAY_MS);
+    expect(screen.getByText('60 clips left')).toBeTruthy();
+    expect(screen.getByText('No more saved clips')).toBeTruthy();
   });
 
   it('are gone after 24 hours', async () => {
