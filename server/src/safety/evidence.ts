@@ -8,6 +8,7 @@ import {
   messages,
   roomMembers,
   rooms,
+  sparks,
   users,
 } from '../schema';
 import { lastTogether } from './encounters';
@@ -47,10 +48,11 @@ const seenClip: Gather = async ({ db }, reporterId, request) => {
 
 const seenChat: Gather = async (scope, reporterId, request) => {
   const { contextId, targetUserId: otherId } = request;
-  const [named] = await scope.db
-    .select()
-    .from(messages)
-    .where(eq(messages.id, contextId));
+  // A sender chooses a message's id, so a Spark with that id comes first.
+  const isSpark = await scope.db.$count(sparks, eq(sparks.id, contextId));
+  const [named] = isSpark
+    ? []
+    : await scope.db.select().from(messages).where(eq(messages.id, contextId));
   const sparkId = named?.sparkId ?? contextId;
   const met = { otherId, contextType: 'message', contextId: sparkId } as const;
   found(await lastTogether(scope, reporterId, met));

@@ -87,6 +87,19 @@ describe('a report', () => {
     ]);
   });
 
+  it("finds the Spark even if a message elsewhere was given the Spark's id", async () => {
+    const [a, b, other] = await server.members(3);
+    const message = await makeSpark(server, a, b);
+    const sparkId = await makeSpark(server, b, other);
+    const socket = await b.connect();
+    await say(socket, message, 'Answer me');
+    await socket.send('message:send', { id: message, sparkId, body: 'Hello' });
+    const { id } = await report(a, b, { message });
+    expect((await itemOf(moderator, id)).messages).toMatchObject([
+      { body: 'Answer me' },
+    ]);
+  });
+
   it('needs a room shared at the same time, and keeps its roster and still', async () => {
     const [early, a, b, witness] = await server.members(4);
     const room = await openParty(server);
