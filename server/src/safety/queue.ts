@@ -80,10 +80,7 @@ function readRows(
       })
       .from(waiting)
       .innerJoin(users, eq(users.id, waiting.subjectId))
-      .leftJoin(
-        reports,
-        and(eq(reports.id, waiting.id), eq(reports.targetUserId, users.id))
-      )
+      .leftJoin(reports, eq(reports.id, waiting.id))
       .leftJoin(reporter, eq(reporter.id, reports.reporterId))
       .leftJoin(evidence, eq(evidence.reportId, reports.id))
       .leftJoin(clips, eq(clips.id, waiting.clipId))

@@ -3,6 +3,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { recordIdFor } from '../platform/once';
 import type { Tx } from '../platform/platform';
 import {
+  clips,
   evidence,
   evidenceRoster,
   reports,
@@ -61,7 +62,9 @@ export async function openReport(
     return earlier.id;
   }
 
-  const reportId = await recordIdFor(tx, reports, request.id);
+  // Reports and held clips share the queue, where an id must name one item.
+  const freeId = await recordIdFor(tx, clips, request.id);
+  const reportId = await recordIdFor(tx, reports, freeId);
   await tx.db.insert(reports).values({
     id: reportId,
     reporterId,

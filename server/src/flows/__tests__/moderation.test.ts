@@ -126,6 +126,17 @@ describe('the queue', () => {
       'NOT_FOUND'
     );
   }, 120_000);
+
+  it("keeps a held clip apart from a report that was given the clip's id", async () => {
+    const [owner, other] = await server.members(2);
+    const message = await makeSpark(server, owner, other);
+    const clip = await uploadClip(owner);
+    const { id } = await report(owner, other, { message }, { id: clip.id });
+    await decide(moderator, clip.id, 'suspend');
+    expect((await other.get('/v1/me')).status).toBe('active');
+    expect((await owner.get('/v1/me')).status).toBe('suspended');
+    expect((await itemOf(moderator, id)).subject.id).toBe(other.id);
+  }, 120_000);
 });
 
 describe('removing content', () => {
