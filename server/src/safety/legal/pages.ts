@@ -20,7 +20,7 @@ const terms = ({ name, contact }: Operator): LegalPage => ({
   title: 'Terms of use',
   sections: {
     'Who runs this service': [
-      `Live Video Meeting on this server is run by ${name}, called "we" below. You can reach us at ${contact}. This is version ${TERMS_VERSION} of the terms. When they change, the app asks you to agree again before your next clip.`,
+      `Live Video Meeting on this server is run by ${name}, called "we" below. You can reach us at ${contact}. This is version ${TERMS_VERSION} of the terms. When they change, the app asks you to agree again before your next clip or Party Time.`,
     ],
     'Who may join': [
       `You must be ${ADULT_AGE} or older and give your true date of birth. Your account is for you alone.`,
@@ -72,7 +72,8 @@ const privacy = ({ name, contact }: Operator): LegalPage => ({
       'Your network address is counted for a short time, to limit sign-in attempts.',
     ],
     'What other members see': [
-      'Your name, age, gender, interest and Lounge clip, and your partner while you are in a Team. Never your date of birth, contact, time zone, or a Like that is not returned. The app keeps clips that it has fetched for up to 24 hours.',
+      'Your name, age, gender, interest and Lounge clip, and your partner while you are in a Team. The list of Party Time rooms names you while you are in one. No member sees your date of birth, contact or time zone. The app keeps clips that it has fetched for up to 24 hours.',
+      'Someone you Like learns of it only by Liking you back. Your partner sees the Likes, Sparks and Knock Knocks that you make as a Team.',
     ],
     'Live video and messages': [
       'Live video and sound pass through our server and are not recorded. Messages are stored on our server. Neither is end-to-end encrypted.',
