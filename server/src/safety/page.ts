@@ -16,7 +16,7 @@ export async function readPage<Row, Shown>(
   read: (limit: number, offset: number) => PromiseLike<Row[]>,
   show: (row: Row) => Shown
 ): Promise<Page<Shown>> {
-  if (!/^\d{1,6}$/.test(cursor)) {
+  if (!/^\d{0,6}$/.test(cursor)) {
     throw new Refusal('INVALID_INPUT', 'That cursor is not from this list.');
   }
   const offset = Number(cursor);

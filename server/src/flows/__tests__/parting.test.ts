@@ -111,6 +111,7 @@ describe('parting', () => {
     const ids = [...first.blocks, ...rest.blocks].map(row => row.person.id);
     expect(ids).toEqual(others.map(other => other.id).reverse());
     expect(rest.nextCursor).toBeNull();
+    expect(await a.get('/v1/blocks?limit=2&cursor=')).toEqual(first);
     expect(await codeOf(a.get('/v1/blocks?cursor=-1'))).toBe('INVALID_INPUT');
     expect(await codeOf(a.post('/v1/blocks', { userId: a.id }))).toBe(
       'INVALID_INPUT'
