@@ -30,6 +30,9 @@ const FEATURES_OFF = [
   'OptimizationHints',
   'PaintHolding',
   'PreconnectToSearch',
+  // Hidden pages that cost a second of CPU for every window opened.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
 ];
 
 /** A fake camera and microphone, WebRTC on loopback, and no calls to the outside. */
