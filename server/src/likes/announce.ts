@@ -22,18 +22,24 @@ function holds(spark: SparkRow, memberId: string): boolean {
 export function announceSparks(
   tx: Tx,
   memberId: string,
-  made: SparkRow[]
+  made: SparkRow[],
+  duos: Duo[]
 ): Spark[] {
+  const partnerId = duos
+    .find(duo => duo.memberIds.includes(memberId))
+    ?.memberIds.find(id => id !== memberId);
   const see = (id: string): Person => toPerson(tx, memberId, tx.member(id));
   const { knocksPerSpark } = tierOf(tx.member(memberId).plusUntil, tx.now);
   const own = made
     .filter(spark => holds(spark, memberId))
     .map(spark => {
       const otherId = otherIn(spark, memberId);
-      const twin = made.find(row => row !== spark && holds(row, otherId));
+      const together =
+        partnerId &&
+        made.some(row => holds(row, partnerId) && holds(row, otherId));
       return {
         ...toSpark(spark, memberId, see(otherId), knocksPerSpark),
-        alongside: twin && see(otherIn(twin, otherId)),
+        alongside: together ? see(partnerId) : undefined,
       };
     });
   for (const spark of own) tx.emit(memberId, 'spark:new', spark);

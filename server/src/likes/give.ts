@@ -3,8 +3,8 @@ import { inArray, sql } from 'drizzle-orm';
 import { only } from '../platform/database';
 import type { Tx } from '../platform/platform';
 import { prepared } from '../platform/prepared';
-import { notFound, Refusal } from '../platform/refusal';
-import type { Duo } from '../profiles/duo';
+import { found, Refusal } from '../platform/refusal';
+import { currentDuo, solo, type Duo } from '../profiles/duo';
 import { canLike } from '../profiles/ownClip';
 import { limitsOf, spendLike } from '../profiles/usage';
 import { likes, sparks, type SparkRow } from '../schema';
@@ -76,11 +76,9 @@ export async function giveLike(
     throw new Refusal('CLIP_REQUIRED', 'Record your Lounge clip to Like.');
   }
   const pairs = await readPairs(tx, duo.memberIds, toIds);
-  if (
-    !pairs.some(pair => pair.fromId === caller.id && pair.toId === toIds[0])
-  ) {
-    throw notFound();
-  }
+  const { toId: authorId } = found(
+    pairs.find(pair => pair.fromId === caller.id && pair.toId === toIds[0])
+  );
   await adopt(tx, caller.id, pairs);
   const added = pairs.filter(pair => !pair.given && !pair.sparkStatus);
   if (added.length === 0) {
@@ -89,16 +87,18 @@ export async function giveLike(
 
   const mutual = added.filter(pair => pair.returned);
   // Sent together: a refusal at the limit undoes the rest.
-  const [limits, made] = await Promise.all([
+  const [limits, made, theirs] = await Promise.all([
     spendLike(tx, caller),
     Promise.all(mutual.map(pair => addSpark(tx, duo, pair))),
+    // The Team on the clip may have parted since.
+    mutual.length > 1 ? currentDuo(tx, authorId) : solo(authorId),
     ...added.map(pair => addLike(tx, duo, pair)),
   ]);
 
-  const own = announceSparks(tx, caller.id, made);
+  const own = announceSparks(tx, caller.id, made, [duo]);
   const others = new Set(mutual.flatMap(pair => [pair.toId, pair.fromId]));
   others.delete(caller.id);
-  for (const id of others) announceSparks(tx, id, made);
+  for (const id of others) announceSparks(tx, id, made, [duo, theirs]);
   tellPartner(tx, duo, added);
   tellTeams(tx, duo, mutual);
   await tx.hook(

@@ -157,6 +157,22 @@ describe('a Team Like', () => {
     expect((await bo.get(`/v1/teams/${teamId}/activity`)).deeds).toEqual([]);
   });
 
+  it('shows partners alongside each other only while their Team lasts', async () => {
+    const [ana, bo, early, late] = await filmed(server, 4);
+    await makeTeam(server, ana, bo);
+    for (const liked of [early, late]) {
+      for (const partner of [ana, bo]) await likeInLounge(partner, liked);
+      await meet(liked, ana);
+    }
+    const anaLive = await ana.connect();
+
+    await like(early, ana);
+    expect((await anaLive.next('spark:new')).alongside.id).toBe(bo.id);
+    await ana.post('/v1/blocks', { userId: bo.id });
+    expect((await like(late, ana)).sparks).toHaveLength(2);
+    expect(await anaLive.next('spark:new')).not.toHaveProperty('alongside');
+  });
+
   it('is refused as an ended Team, an invitation or the Team of others', async () => {
     const [ana, bo, cy, di, sol] = await filmed(server, 5);
     const ended = await makeTeam(server, ana, bo);
