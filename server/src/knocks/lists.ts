@@ -46,12 +46,15 @@ export async function readInbox(
   };
 }
 
-export function readKnock(
+/** It goes with its Spark, so that a block cannot be told from an Unspark. */
+export async function readKnock(
   scope: Scope,
   memberId: string,
   id: string
 ): Promise<Knock> {
-  return presentKnock(scope, memberId, id, shownTo(memberId, scope.now));
+  const knock = await presentKnock(scope, memberId, id, knownTo(memberId));
+  await activeSpark(scope, memberId, knock.sparkId);
+  return knock;
 }
 
 export async function readTimeline(

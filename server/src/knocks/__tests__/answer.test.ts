@@ -91,6 +91,13 @@ describe('a closed Knock', () => {
     });
   });
 
+  test('does not tell its sender a block from an Unspark', async () => {
+    await recipient.delete(`/v1/sparks/${sparkId}`);
+    expect(await codeOf(read(sender, knock))).toBe('NOT_FOUND');
+    await recipient.post('/v1/blocks', { userId: sender.id });
+    expect(await codeOf(read(sender, knock))).toBe('NOT_FOUND');
+  });
+
   test('is closed on time even before the sweep comes by', async () => {
     server.platform.clock.set(new Date(knock.expiresAt));
     expect(await codeOf(act(recipient, knock, 'accept'))).toBe('KNOCK_CLOSED');
