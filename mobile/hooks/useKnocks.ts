@@ -6,6 +6,7 @@ import {
 } from '../services/api/knocks';
 import { selectHiddenIds } from '../store/hidden';
 import { useAppSelector } from '../store/hooks';
+import { useMe } from './useMe';
 import { useServerNow } from './useServerNow';
 
 /** Times left are shown in minutes. */
@@ -47,9 +48,12 @@ export function useKnockInbox(): KnockInboxResult {
   };
 }
 
-/** The Knocks that wait for this member's answer. */
+/** The Knocks that wait for this member: to answer, or their own to Join. */
 export function useKnockCount(): number {
-  return useKnockInbox().data?.knocks.length ?? 0;
+  const meId = useMe().id;
+  const { knocks = [], joinable = [] } = useKnockInbox().data ?? {};
+  const accepted = joinable.filter(knock => knock.from.id === meId);
+  return knocks.length + accepted.length;
 }
 
 /**

@@ -1,14 +1,18 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lvm/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { useKnockCount } from '../../../hooks/useKnocks';
 import { usePush } from '../../../hooks/usePush';
 import { LocalPushGateway } from '../../../services/pushGateway';
 import { setServerNow } from '../../../services/serverClock';
 import { selectConsentingKnockId } from '../../../store/knocks';
 import { aMe, aPerson, moveApp, renderScreen, settle } from '../../../testing';
+import { aSpark, sparkPage } from '../../../testing/sparks';
 import { KnockButton } from '../../components/knocks/KnockButton';
 import { KnockRecorderScreen } from '../KnockRecorderScreen';
 import { KnocksScreen } from '../KnocksScreen';
 import { KnockWaitingScreen } from '../KnockWaitingScreen';
+import { SparksScreen } from '../SparksScreen';
 
 let mockRecorder;
 jest.mock('../../components/clips/ClipRecorder', () => ({
@@ -59,6 +63,23 @@ test("the wait runs on the server's time, and ends at midnight even offline", as
   expect(button('Next Knock Knock in 00:01')).toBeDisabled();
   await settle(MINUTE_MS);
   expect(button('Knock Knock · 1 left today')).toBeEnabled();
+});
+
+test('the count follows a Plus that lapses while the app is open', async () => {
+  const plusUntil = inMs(MINUTE_MS);
+  const me = aMe({ plusUntil, limits: { knocksPerSpark: 5 } });
+  const spark = aSpark('Sample Ben', { knocksLeft: 4 });
+  const app = await renderScreen(SparksScreen, {
+    me,
+    routes: { 'GET /v1/sparks': sparkPage(spark) },
+  });
+  expect(screen.getByText('4 Knock Knocks left today')).toBeTruthy();
+
+  const limits = { ...me.limits, knocksPerSpark: 1 };
+  app.http.routes['GET /v1/me'] = { ...me, limits };
+  spark.knocksLeft = 0;
+  await settle(MINUTE_MS + 2000);
+  expect(screen.getByText(/^Next Knock Knock in/)).toBeTruthy();
 });
 
 describe('the waiting screen', () => {
@@ -160,6 +181,18 @@ describe('the inbox', () => {
     expect(screen.getByText(/already answered or has expired/)).toBeTruthy();
     expect(screen.getByText('No one at the door')).toBeTruthy();
     expect(app.navigated).toEqual([]);
+  });
+
+  test('its badge counts Knocks to answer, and an Accept that the sender missed', async () => {
+    const me = aMe();
+    const accepted = from =>
+      aKnock({ from, status: 'accepted', joinable: true });
+    const joinable = [accepted(aPerson({ id: me.id })), accepted(aPerson())];
+    await renderScreen(() => <Text>{useKnockCount()} waiting</Text>, {
+      me,
+      routes: { 'GET /v1/knocks': { knocks: [aKnock()], joinable } },
+    });
+    expect(screen.getByText('2 waiting')).toBeTruthy();
   });
 
   test('catches up after time away, and drops a Knock that runs out offline', async () => {
