@@ -7,7 +7,7 @@ import { draftsReducer } from './drafts';
 import { serverEvent } from './events';
 import { personHidden } from './hidden';
 import { listen, listenFor } from './listen';
-import { deliveredOf } from './outbox';
+import { deliveredOf, refusedOf } from './outbox';
 import { sparkDropped, sparkListReducer } from './sparkList';
 import type { AppThunk } from '.';
 
@@ -45,6 +45,11 @@ listenFor(serverEvent('spark:read'), ({ id }, { dispatch }) =>
 listenFor(deliveredOf('like'), ({ answer }, { dispatch }) => {
   if (answer.sparks.length > 0) dispatch(refreshList());
 });
+
+// No event tells of the other member's suspension.
+listenFor(refusedOf('message'), (_item, { dispatch }) =>
+  dispatch(api.util.invalidateTags(['Sparks']))
+);
 
 listen({
   matcher: isAnyOf(

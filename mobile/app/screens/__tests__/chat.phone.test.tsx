@@ -116,6 +116,17 @@ describe('Chat', () => {
     expect(app.navigated).toMatchObject([{ name: 'Sparks' }]);
   });
 
+  it('closes when a message finds the other member gone', async () => {
+    const app = await openChat();
+    const gone = { code: 'NOT_FOUND', message: '' };
+    app.http.routes['GET /v1/sparks/:id'] = gone;
+    app.emitter.answer('message:send', () => gone);
+    await say('Still there?');
+    await settle();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+    expect(app.navigated).toMatchObject([{ name: 'Sparks' }]);
+  });
+
   it('asks before a block, which keeps nothing, offline too', async () => {
     const app = await openChat([fromBo('Secret')]);
     await app.goOffline();
