@@ -2,6 +2,7 @@ import type { Room } from '@lvm/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GROWTH, SPACE } from '../../../constants/theme';
+import { useMe } from '../../../hooks/useMe';
 import type { Seating } from '../../../hooks/useParty';
 import { t } from '../../../locales';
 import { namesOf } from '../../../utils/names';
@@ -30,7 +31,10 @@ export function PartyRoomCard({
   const { id: roomId, capacity, seatsLeft } = room;
   const people = room.members.map(seat => seat.person);
   const here = joining?.roomId === roomId;
-  const disabled = seatsLeft === 0 || joining !== undefined;
+  const meId = useMe().id;
+  const others = people.filter(person => person.id !== meId);
+  const seated = others.length < people.length;
+  const disabled = (seatsLeft === 0 && !seated) || joining !== undefined;
   return (
     <Card testID='party-room'>
       <View style={styles.row}>
@@ -41,8 +45,8 @@ export function PartyRoomCard({
             <AppText variant='heading'>{t('party.newRoom')}</AppText>
           )}
         </View>
-        {people.length > 0 && (
-          <BlockButton people={people} label={t('party.block')} />
+        {others.length > 0 && (
+          <BlockButton people={others} label={t('party.block')} />
         )}
       </View>
       <AppText variant={people.length ? 'strong' : 'body'} style={styles.names}>
