@@ -53,6 +53,7 @@ test('acceptance check 11: a message sent offline is marked, then delivered on r
   await rows(page).click();
   await say(page, 'The pier, last Sunday 🌅');
   await expect.poll(() => stored(bo, sparkId)).toHaveLength(2);
+  await expect(page.getByText('Sending')).toBeHidden();
 
   await goOffline(page);
   await say(page, 'Are you at Party Time tonight?');
