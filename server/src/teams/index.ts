@@ -1,3 +1,3 @@
-export { endTeam, endTeamsBetween, endTeamsOf } from './end';
+export { endTeamsBetween, endTeamsOf } from './end';
 export { acceptInvitation } from './invitations';
 export { involvedIn } from './present';
