@@ -7,6 +7,8 @@ import type { Connection, Database } from './database';
 import { packagePath } from './paths';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** TCP would wait a quarter of an hour for a machine that vanished, as in a failover. */
+export const ANSWER_TIMEOUT_MS = 30_000;
 /** A node that hangs must not keep members locked. */
 const ABANDONED_TRANSACTION_MS = 60_000;
 /** Outlasts the pause between bursts: a new connection must prepare everything again. */
@@ -47,16 +49,18 @@ function batching(client: pg.PoolClient): pg.PoolClient {
   return { query } as pg.PoolClient;
 }
 
-/** Nodes that start together take turns; the lock goes with the connection. */
-async function migrateInTurn(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect();
+/** Nodes that start together take turns, however long; the lock goes with the connection. */
+async function migrateInTurn(address: pg.ClientConfig): Promise<void> {
+  // The statement under way reports the same error.
+  const client = new pg.Client(address).on('error', () => undefined);
+  await client.connect();
   try {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
     await migrate(drizzle(client), {
       migrationsFolder: packagePath('server/migrations'),
     });
   } finally {
-    client.release(true);
+    await client.end();
   }
 }
 
@@ -66,24 +70,27 @@ export async function openPostgres({
   log,
   onInterrupted,
 }: PostgresOptions): Promise<Database> {
-  const pool = new pg.Pool({
+  const address = {
     connectionString: url,
-    max,
     keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+  };
+  await migrateInTurn(address).catch((cause: unknown) => {
+    throw unusable('DATABASE_URL', cause);
+  });
+  const pool = new pg.Pool({
+    ...address,
+    max,
     idleTimeoutMillis: IDLE_CONNECTION_MS,
     pipeline: true,
     options: PLANNER,
-    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: ANSWER_TIMEOUT_MS,
   });
   const connections = new WeakMap<pg.PoolClient, Connection>();
   pool.on('error', err => log.warn({ err }, 'A database connection dropped'));
   // Without a listener, a connection that drops while lent out ends the process.
   pool.on('connect', client => client.on('error', onInterrupted));
-  await migrateInTurn(pool).catch(async (cause: unknown) => {
-    await pool.end();
-    throw unusable('DATABASE_URL', cause);
-  });
 
   return {
     ...connection(pool),
