@@ -13,6 +13,7 @@ services:
       postgres: { condition: service_healthy }
       redis: { condition: service_started }
     volumes: [clips:/data]
+    env_file: .env
     environment:
       HOST: 127.0.0.1
       TRUST_PROXY: 127.0.0.1

@@ -65,9 +65,11 @@ function serveSignals({ command, platform }: Api, host: RelayHost): void {
 export function liveFeature(): Feature {
   let host: RelayHost | undefined;
   return {
-    register(api) {
+    async register(api) {
       host = new RelayHost(api.platform);
       serveSignals(api, host);
+      // Or a node would call itself ready, and fail every room.
+      if (!api.platform.config.local) await host.start();
     },
     sweep: async () => host?.sweep(),
     stop: async () => host?.stop(),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { unusable } from '../platform/config';
 import { scopeOf, type Platform } from '../platform/platform';
 import { RelayProcess } from '../relay/process';
 import type { LinkNotice, Pass, Signal } from '../relay/protocol';
@@ -54,6 +55,14 @@ export class RelayHost {
       );
       return relay;
     });
+  }
+
+  async start(): Promise<void> {
+    try {
+      await Promise.all(this.#relays.map(relay => relay.start()));
+    } catch (cause) {
+      throw unusable('RELAY_PUBLIC_ADDRESS and RELAY_PORT', cause);
+    }
   }
 
   signal(signal: Signal): void {

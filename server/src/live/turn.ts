@@ -15,7 +15,7 @@ export function iceServers({
   const username = `${expiry}:${randomUUID()}`;
   return [
     {
-      urls: TURN_URLS.split(/[\s,]+/).filter(Boolean),
+      urls: TURN_URLS,
       username,
       credential: createHmac('sha1', TURN_SECRET)
         .update(username)

@@ -27,6 +27,20 @@ const Proxies = z
     'must be "none", or the addresses or ranges of your proxies (not /0)'
   );
 
+const PublicAddress = z.union([z.ipv4(), z.ipv6(), z.hostname()], {
+  error: 'must be an IP address or a host name, with no scheme or port',
+});
+
+/** WebRTC refuses to connect at all if one of them has another form (RFC 7065). */
+const TurnUrls = z
+  .string()
+  .transform(text => text.split(/[\s,]+/).filter(Boolean))
+  .refine(
+    list =>
+      list.every(one => /^turns?:[^/?@]+(\?transport=(udp|tcp))?$/.test(one)),
+    'must be addresses such as turn:turn.example.com:3478?transport=tcp'
+  );
+
 const Settings = z.object({
   NODE_ENV: z.string().optional(),
   PORT: Port.default(3000),
@@ -64,8 +78,8 @@ const Settings = z.object({
   RELAY_PROCESSES: whole(1, 64).default(1),
   /** The first relay's UDP port; each further one takes the next. 0 picks any. */
   RELAY_PORT: Port.default(0),
-  RELAY_PUBLIC_ADDRESS: z.string().optional(),
-  TURN_URLS: z.string().optional(),
+  RELAY_PUBLIC_ADDRESS: PublicAddress.optional(),
+  TURN_URLS: TurnUrls.optional(),
   TURN_SECRET: z.string().optional(),
   METRICS_PORT: Port.optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
@@ -87,7 +101,7 @@ export function settingsError(problems: string[]): Error {
 }
 
 /** Names the setting and not its value, which may hold a password. */
-export function unusable(setting: keyof Config, cause: unknown): Error {
+export function unusable(setting: string, cause: unknown): Error {
   const { message, code } = cause as NodeJS.ErrnoException;
   return new Error(`${setting} cannot be used: ${message || code}`, { cause });
 }

@@ -1,5 +1,6 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { unusable } from './config';
 import type { SocketApi } from './feature';
 import type { Platform } from './platform';
 import { Refusal } from './refusal';
@@ -88,7 +89,9 @@ export function createMetrics(
     async listen() {
       if (port === undefined) return;
       addGauges(registry, platform);
-      await listener.listen({ port, host });
+      await listener.listen({ port, host }).catch((cause: unknown) => {
+        throw unusable('METRICS_PORT', cause);
+      });
     },
     close: () => listener.close(),
   };

@@ -14,19 +14,29 @@ export interface RelayEvents {
   died(cause: string): void;
 }
 
-/** One relay child process, started on first need and watched from then on. */
+/** One relay child process, started on first need at the latest, and watched from then on. */
 export class RelayProcess {
   #child?: ChildProcess;
   /** Orders that wait for the child to be ready. */
   #waiting?: Order[];
+  #started?: (failure?: string) => void;
 
   constructor(
     private readonly settings: RelaySettings,
     private readonly events: RelayEvents
   ) {}
 
+  /** Resolves once it has its ports. */
+  start(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      this.#started = failure =>
+        failure === undefined ? resolve() : reject(new Error(failure));
+      this.send({ type: 'ping' });
+    });
+  }
+
   send(order: Order): void {
-    this.#child ??= this.#start();
+    this.#child ??= this.#fork();
     if (this.#waiting) this.#waiting.push(order);
     // A failed write is followed by the child's exit, which is handled.
     else this.#child.send(order, () => undefined);
@@ -38,7 +48,7 @@ export class RelayProcess {
     if (child?.kill('SIGKILL')) await once(child, 'exit');
   }
 
-  #start(): ChildProcess {
+  #fork(): ChildProcess {
     const child = fork(childPath('relay'), [JSON.stringify(this.settings)], {
       // It reads strangers' packets, so it is given none of the server's secrets.
       env: {},
@@ -48,8 +58,13 @@ export class RelayProcess {
     });
     this.#waiting = [];
     let patience = START_WITHIN_PINGS;
+    let killedFor: string | undefined;
+    const kill = (reason: string): void => {
+      killedFor = reason;
+      child.kill('SIGKILL');
+    };
     const watchdog = setInterval(() => {
-      if (--patience < 0) child.kill('SIGKILL');
+      if (--patience < 0) kill('it hung');
       else if (!this.#waiting) child.send({ type: 'ping' }, () => undefined);
     }, PING_MS);
 
@@ -57,13 +72,17 @@ export class RelayProcess {
       clearInterval(watchdog);
       if (this.#child !== child) return;
       this.#child = undefined;
-      this.events.died(patience < 0 ? 'it hung' : String(cause));
+      const reason = killedFor ?? String(cause);
+      this.#started?.(reason);
+      this.events.died(reason);
     };
     child.on('error', ended);
     child.on('exit', (code, signal) => ended(signal ?? `exit code ${code}`));
     child.on('message', (notice: Notice) => {
       if (this.#child !== child) return;
+      if (notice.type === 'unable') return kill(notice.reason);
       if (notice.type !== 'pong') return this.events.notice(notice);
+      this.#started?.();
       patience = HUNG_AFTER_PINGS;
       const waiting = this.#waiting ?? [];
       this.#waiting = undefined;

@@ -56,4 +56,5 @@ export type LinkNotice = LinkAddress &
   );
 
 /** From a relay process to the server. */
-export type Notice = LinkNotice | { type: 'pong' };
+export type Notice =
+  LinkNotice | { type: 'pong' } | { type: 'unable'; reason: string };

@@ -9,11 +9,15 @@ const REVIEW_MS = 1000;
 const die = (): void => void process.kill(process.pid, 'SIGKILL');
 process.on('disconnect', die);
 if (!process.connected) die();
-// Ctrl-C reaches the whole group, and the server then stops its relays itself.
-process.on('SIGINT', () => undefined);
+// Ctrl-C and service managers signal the whole group, and the server then stops its relays itself.
+process.on('SIGINT', () => undefined).on('SIGTERM', () => undefined);
 
 const settings = JSON.parse(process.argv[2] ?? '') as RelaySettings;
-const endpoint = await openEndpoint(settings);
+const endpoint = await openEndpoint(settings).catch((error: Error) => {
+  notify({ type: 'unable', reason: error.message });
+  // The server ends this process once it has read why.
+  return new Promise<never>(() => undefined);
+});
 const rooms = new Map<string, RelayRoom>();
 
 function notify(notice: Notice): void {

@@ -297,6 +297,14 @@ describe('bad input costs only its sender', () => {
 });
 
 describe('a relay process', () => {
+  it('leaves it to the server to stop it', async () => {
+    const { guests } = await openRoom();
+    const pids = relayPids();
+    for (const signal of ['SIGINT', 'SIGTERM']) process.kill(pids[0], signal);
+    await hear(guests, guests[0], guests[1]);
+    expect(relayPids()).toEqual(pids);
+  });
+
   it.each([
     ['dies', 'SIGKILL'],
     ['hangs', 'SIGSTOP'],

@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import getPort from 'get-port';
 import pg from 'pg';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+} from 'vitest';
 import { apiClient, buyPlus, codeOf } from '../../../testing/client';
 import { runCommand } from '../../../testing/process';
 import {
@@ -74,6 +82,26 @@ describe.skipIf(!hasProductionEngines)('two production nodes', () => {
     const { DATABASE_URL } = cluster.env;
     const { stderr } = await runCommand([], { DATABASE_URL, PORT: '0' });
     expect(stderr).toMatch(/used in production mode/);
+  });
+
+  it('starts no node whose relay or metrics port is taken', async () => {
+    const taken = createSocket('udp4').bind(0, '127.0.0.1');
+    onTestFinished(() => void taken.close());
+    await once(taken, 'listening');
+    const { port } = taken.address();
+    const { METRICS_PORT } = front.env;
+    const runs = await Promise.all(
+      [{ RELAY_PORT: String(port) }, { METRICS_PORT }].map(own =>
+        runCommand([], { ...cluster.env, PORT: '0', RUN_JOBS: '0', ...own })
+      )
+    );
+    expect(runs.map(run => [run.exitCode, run.stderr])).toEqual([
+      [
+        1,
+        `RELAY_PUBLIC_ADDRESS and RELAY_PORT cannot be used: bind EADDRINUSE 127.0.0.1:${port}`,
+      ],
+      [1, expect.stringMatching(/^METRICS_PORT cannot be used: .*EADDRINUSE/)],
+    ]);
   });
 
   it('sends security headers', async () => {

@@ -85,6 +85,10 @@ describe('any setting', () => {
     ['TRUST_PROXY', 'true'],
     ['TRUST_PROXY', '0.0.0.0/0'],
     ['REDIS_URL', 'localhost:6379'],
+    ['RELAY_PUBLIC_ADDRESS', 'https://video.example'],
+    ['RELAY_PUBLIC_ADDRESS', '192.0.2.7:40000'],
+    ['TURN_URLS', 'relay.example:3478'],
+    ['TURN_URLS', 'turn:a.example, turns://b.example'],
     ['DATABASE_URL', 'mysql://app:hunter2@db.example'],
   ])('%s=%s is refused by name, with its value unquoted', (name, value) => {
     expect(() => readConfig({ [name]: value })).toThrow(`${name} must`);
