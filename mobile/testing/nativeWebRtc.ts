@@ -36,13 +36,22 @@ export const phone = {
   capturing: new Set<string>(),
   /** By sender id, what the newest connection sends. */
   sending: {},
+  /** An audio sender that is active records, whether or not it has a track. */
+  recording: false,
 };
 
 let captures = 0;
+let audio = { active: true, answered: false };
+
+function changeAudio(change) {
+  audio = { ...audio, ...change };
+  phone.recording = audio.active && audio.answered;
+}
 
 const behaviour = {
   peerConnectionInit() {
     phone.sending = {};
+    changeAudio({ active: true, answered: false });
     return true;
   },
   async peerConnectionSetRemoteDescription(pcId, sdpInfo) {
@@ -73,6 +82,7 @@ const behaviour = {
     transceiversInfo: [],
   }),
   async peerConnectionSetLocalDescription(pcId, sdpInfo) {
+    changeAudio({ answered: true });
     DeviceEventEmitter.emit('peerConnectionStateChanged', {
       pcId,
       connectionState: 'connected',
@@ -81,7 +91,10 @@ const behaviour = {
   },
   senderReplaceTrack: async (_pcId, senderId, trackId) =>
     void (phone.sending[senderId] = trackId),
-  senderSetParameters: async (_pcId, _senderId, given) => given,
+  async senderSetParameters(_pcId, senderId, given) {
+    if (senderId === 'sender-audio') changeAudio(given.encodings[0]);
+    return given;
+  },
   requestPermission: async () => phone.allowed,
   getUserMedia(constraints, succeed) {
     const kind = constraints.audio ? 'audio' : 'video';

@@ -7,6 +7,7 @@ import { selectHiddenIds } from '../../store/hidden';
 import { useAppSelector } from '../../store/hooks';
 import { tilesOf } from '../../utils/tiles';
 import { Button } from '../components/Button';
+import { BackGuard } from '../components/live/BackGuard';
 import { CallBar } from '../components/live/CallBar';
 import { InviteSheet } from '../components/live/InviteSheet';
 import { RoomEnded } from '../components/live/RoomEnded';
@@ -86,6 +87,7 @@ function RoomStay({ route, navigation }: ScreenProps<'Room'>): ReactElement {
         onInvite={() => setInviting(true)}
         onLeave={leave}
       />
+      <BackGuard onLeave={leave} />
       {inviting && (
         <InviteSheet room={room} onClose={() => setInviting(false)} />
       )}

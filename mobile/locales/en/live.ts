@@ -14,6 +14,8 @@ export const live = {
   invite: 'Invite',
   report: 'Report',
   leave: 'Leave',
+  leaveQuestion: 'Leave this room?',
+  leaveRoom: 'Leave room',
   goLive: 'Go live',
   watching: 'Nobody can see or hear you yet.',
   reconnecting: 'Reconnecting. Your seat is kept for 30 seconds.',
@@ -21,6 +23,7 @@ export const live = {
   sample:
     'Sample members never come in. To try a call, sign up a second member.',
   connecting: 'Connecting video and sound…',
+  stuck: "Video and sound aren't getting through. Try another network.",
   noLiveVideo:
     'Expo Go cannot carry live video or sound. Use a development build, or a browser.',
   endsSoon: {

@@ -54,8 +54,9 @@ export class RelayLink {
 
   publish(tracks: Tracks): void {
     this.tracks = tracks;
-    this.senders.audio?.replaceTrack(tracks.audio).catch(this.fail);
-    this.senders.video?.replaceTrack(tracks.video).catch(this.fail);
+    const { audio, video } = this.senders;
+    if (audio) this.webRtc.speak(audio, tracks.audio).catch(this.fail);
+    video?.replaceTrack(tracks.video).catch(this.fail);
   }
 
   close(): void {

@@ -51,7 +51,8 @@ export class Visit {
   private attempt = 0;
   private timer?: ReturnType<typeof setTimeout>;
   private lapse?: ReturnType<typeof setTimeout>;
-  private droppedAt?: number;
+  private unseatedAt?: number;
+  private dropped = false;
 
   constructor(
     private readonly entry: Entry,
@@ -72,6 +73,7 @@ export class Visit {
       }),
       () => media.leave(),
     ];
+    this.awaitSeat();
     changed(this);
   }
 
@@ -83,8 +85,8 @@ export class Visit {
     if (connected) return void this.enter(this.attempt);
     if (!this.state.seated) return;
     this.set({ seated: false });
-    this.droppedAt = Date.now();
-    this.lapse = setTimeout(() => this.giveUp(), ROOM.reconnectMs);
+    this.dropped = true;
+    this.awaitSeat();
   }
 
   setInBackground(inBackground: boolean): void {
@@ -123,6 +125,12 @@ export class Visit {
     this.freeSeat();
   }
 
+  /** Also on the way in, or a tap made offline would go live hours later. */
+  private awaitSeat(): void {
+    this.unseatedAt = Date.now();
+    this.lapse = setTimeout(() => this.giveUp(), ROOM.reconnectMs);
+  }
+
   /** A seat that is granted too late would be kept for as long as the socket lives. */
   private giveUp(): void {
     if (this.askedForSeat) this.freeSeat();
@@ -137,17 +145,17 @@ export class Visit {
 
   private async enter(attempt: number, failures = 0): Promise<void> {
     // Timers stand still while a phone sleeps.
-    const awayMs = Date.now() - (this.droppedAt ?? Date.now());
+    const awayMs = Date.now() - (this.unseatedAt ?? Date.now());
     if (awayMs > ROOM.reconnectMs) return this.giveUp();
     this.askedForSeat = true;
     try {
       const room = await socket.send('room:join', {
         ...this.entry,
-        ...(this.droppedAt !== undefined && { untapped: 'returning' }),
+        ...(this.dropped && { untapped: 'returning' }),
       });
       if (attempt !== this.attempt) return;
       clearTimeout(this.lapse);
-      this.droppedAt = undefined;
+      this.unseatedAt = undefined;
       this.roomChanged(room);
       this.set({ seated: true, droppedIds: [] });
       this.media.join(this.entry.roomId);

@@ -10,10 +10,22 @@ const APPLE_SOUND: Binding.AutomaticAudioSessionConfiguration = {
     audioMode: 'videoChat',
     audioCategoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
   },
-  playout: { audioCategory: 'playback', audioMode: 'spokenAudio' },
+  playout: {
+    audioCategory: 'playback',
+    audioMode: 'spokenAudio',
+    // Left out, the options for recording stay, and playback does not take them.
+    audioCategoryOptions: [],
+  },
   // Or clips would play through the earpiece afterwards.
   deactivateOnStop: true,
 };
+
+/** On a phone it is an active sender that records, whether or not it has a track. */
+async function setActive(sender: RTCRtpSender, active: boolean): Promise<void> {
+  const parameters = sender.getParameters();
+  for (const encoding of parameters.encodings) encoding.active = active;
+  await sender.setParameters(parameters);
+}
 
 // The binding follows the browser's API, under types of its own.
 function adapt(native: typeof Binding): WebRtc {
@@ -28,6 +40,13 @@ function adapt(native: typeof Binding): WebRtc {
       stream.getTracks().forEach(track => track.stop());
       (stream as unknown as Binding.MediaStream).release();
     },
+    async speak(sender, voice) {
+      // The binding runs its calls in order, so none waits for another.
+      await Promise.all([
+        sender.replaceTrack(voice),
+        setActive(sender, voice !== null),
+      ]);
+    },
     // The binding plays every voice by itself.
     play: () => () => undefined,
     routeSound() {
@@ -36,6 +55,8 @@ function adapt(native: typeof Binding): WebRtc {
         InCallManager.start({ media: 'video' });
         return () => InCallManager.stop();
       }
+      // Without this, the sound engine waits for handlers and ignores the session below.
+      native.audioDeviceModuleEvents.setupListeners();
       native.AudioDeviceModule.setAutomaticAudioSessionConfiguration(
         APPLE_SOUND
       );

@@ -4,6 +4,7 @@ export const webRtc: WebRtc | undefined = {
   connect: config => new RTCPeerConnection(config),
   capture: constraints => navigator.mediaDevices.getUserMedia(constraints),
   release: stream => stream.getTracks().forEach(track => track.stop()),
+  speak: (sender, voice) => sender.replaceTrack(voice),
   play(voice) {
     const audio = new Audio();
     audio.srcObject = new MediaStream([voice]);

@@ -13,6 +13,8 @@ import { Button } from '../Button';
 const WARN_MINUTES = 5;
 /** An ordinary connection is made before anyone could read of it. */
 const SLOW_AFTER_MS = 2000;
+/** Longer than a room takes to move to another relay, or a member to TURN. */
+const STUCK_AFTER_MS = 20_000;
 
 function TimeWarning({ closesAt }: { closesAt: string }): ReactElement | null {
   const leftMs = Date.parse(closesAt) - useServerNow(5000);
@@ -25,14 +27,17 @@ function TimeWarning({ closesAt }: { closesAt: string }): ReactElement | null {
 }
 
 function SlowConnection(): ReactElement | null {
-  const [slow, setSlow] = useState(false);
+  const [stage, setStage] = useState<'connecting' | 'stuck'>();
   useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => setStage('connecting'), SLOW_AFTER_MS),
+      setTimeout(() => setStage('stuck'), STUCK_AFTER_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, []);
-  if (!slow) return null;
+  if (!stage) return null;
   return (
-    <Banner icon='signal' text={t('live.connecting')} style={styles.notice} />
+    <Banner icon='signal' text={t(`live.${stage}`)} style={styles.notice} />
   );
 }
 

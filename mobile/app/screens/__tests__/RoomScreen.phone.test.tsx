@@ -5,10 +5,11 @@ import {
 } from '../../../testing/nativeWebRtc';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Linking, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import { aMe, aPerson, moveApp, settle } from '../../../testing';
+import { aMe, aPerson, moveApp, renderScreen, settle } from '../../../testing';
 import { aRoom, aSeat, renderRoom, sentAs } from '../../../testing/rooms';
+import { RoomScreen } from '../RoomScreen';
 
 jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(async () => 'data:image/jpeg;base64,AAAA'),
@@ -35,6 +36,14 @@ const videos = () =>
   screen.UNSAFE_root.findAll(
     node => typeof node.type === 'string' && node.props.streamURL
   ).map(node => node.props);
+
+/** The session that iOS is given: none, until the binding knows that no script sets it. */
+function appleSound() {
+  const scripted = webRtcModule.audioDeviceModuleSetWillEnableEngineActive;
+  const given =
+    webRtcModule.audioDeviceModuleSetAutomaticAudioSessionConfiguration;
+  return scripted.mock.lastCall?.[0] === false ? given.mock.lastCall[0] : {};
+}
 
 /** Plays the relay's part for the newest link. */
 async function relay(
@@ -87,13 +96,14 @@ it('sends camera and microphone at the rate asked for, and shows the others', as
 it('uses the loudspeaker, and gives everything back on leaving', async () => {
   const app = await enter();
   const android = Platform.OS === 'android';
-  const apple =
-    webRtcModule.audioDeviceModuleSetAutomaticAudioSessionConfiguration;
   if (android) expect(callManager.start.mock.lastCall[0]).toBe('video');
   else
-    expect(apple.mock.lastCall[0].recording.audioCategoryOptions).toContain(
-      'defaultToSpeaker'
-    );
+    expect(appleSound()).toMatchObject({
+      recording: {
+        audioCategoryOptions: expect.arrayContaining(['defaultToSpeaker']),
+      },
+      playout: { audioCategoryOptions: [] },
+    });
 
   await press('Leave');
   expect(devices()).toEqual([]);
@@ -102,6 +112,19 @@ it('uses the loudspeaker, and gives everything back on leaving', async () => {
   expect(sentAs(app, 'room:leave')).toMatchObject([{ roomId: room.id }]);
 });
 
+if (Platform.OS === 'android') {
+  it('asks before the back button hangs up', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const app = await enter();
+    // The newest listener is asked first.
+    await act(async () => listen.mock.lastCall[1]());
+    expect(sentAs(app, 'room:leave')).toEqual([]);
+    await press('Leave room');
+    expect(sentAs(app, 'room:leave')).toHaveLength(1);
+    expect(devices()).toEqual([]);
+  });
+}
+
 it('opens no device before the tap, nor after leaving while being asked', async () => {
   await enter(false);
   expect(webRtcModule.getUserMedia).not.toHaveBeenCalled();
@@ -109,6 +132,23 @@ it('opens no device before the tap, nor after leaving while being asked', async 
   await press('Leave');
   expect(webRtcModule.getUserMedia).toHaveBeenCalledTimes(2);
   expect(devices()).toEqual([]);
+});
+
+it('records only while the microphone is on, also on a new link', async () => {
+  const app = await enter(false);
+  expect(phone.recording).toBe(false);
+  await press('Go live');
+  expect(phone.recording).toBe(true);
+  await press('Mute');
+  expect(phone.recording).toBe(false);
+
+  await app.emit('live:reset', { roomId: room.id });
+  await settle();
+  await relay(app);
+  expect(sentAs(app, 'live:answer')).toHaveLength(2);
+  expect(phone.recording).toBe(false);
+  await press('Unmute');
+  expect(phone.recording).toBe(true);
 });
 
 it('turns the camera off in the background, and on again only if it was on', async () => {
@@ -181,6 +221,12 @@ it('keeps asking for a link until a relay answers, with the devices as they were
   expect(videos()).toHaveLength(2);
 });
 
+it('suggests another network when no link gets through', async () => {
+  await renderRoom(me, room, true);
+  await settle(20_000);
+  expect(screen.getByText(/Try another network/)).toBeVisible();
+});
+
 it('shows a member whose media stops as Reconnecting, until it returns', async () => {
   const app = await enter();
   await relay(app, []);
@@ -202,6 +248,18 @@ it('gives up its seat and devices after 30 s offline', async () => {
   expect(devices()).toEqual([]);
   await app.goOnline();
   expect(sentAs(app, 'room:join')).toHaveLength(1);
+});
+
+it('does not go live on a tap that was made long ago, offline', async () => {
+  const params = { roomId: room.id, live: true };
+  const options = { name: 'Room', params, me, offline: true };
+  const app = await renderScreen(RoomScreen, options);
+  await settle(31_000);
+  expect(screen.getByRole('button', { name: 'Rejoin' })).toBeVisible();
+  app.emitter.answer('room:join', () => room);
+  await app.goOnline();
+  expect(sentAs(app, 'room:join')).toEqual([]);
+  expect(devices()).toEqual([]);
 });
 
 it('frees a seat that it asked for too late', async () => {
