@@ -3,8 +3,7 @@ import { api } from '../services/api/base';
 import { serverNow } from '../services/serverClock';
 import { accountReducer } from './accountReducer';
 import { serverEvent } from './events';
-import { listen, listenFor } from './listen';
-import { selectMe } from './session';
+import { listenFor } from './listen';
 import type { RootState } from '.';
 
 interface Consent {
@@ -42,14 +41,3 @@ export function selectConsentingKnockId(state: RootState): string | null {
 listenFor(serverEvent('knock:update'), (_change, { dispatch }) =>
   dispatch(api.util.invalidateTags(['Knocks', 'Sparks', 'Teams']))
 );
-
-const selectQuota = (state: RootState): number | undefined =>
-  selectMe(state)?.limits.knocksPerSpark;
-
-// A Plus that runs out lowers the quota, and leaves `plusUntil` as it was.
-listen({
-  predicate: (_action, state, before) =>
-    (selectQuota(state) ?? Infinity) < (selectQuota(before) ?? 0),
-  effect: (_action, { dispatch }) =>
-    void dispatch(api.util.invalidateTags(['Limits'])),
-});

@@ -110,14 +110,15 @@ function deadlines(member: Me | null): string[] {
   ].filter(time => typeof time === 'string');
 }
 
-const sameDeadlines = (a: Me | null, b: Me | null): boolean =>
-  deadlines(a).join() === deadlines(b).join();
+/** Changes with the day and the tier. A Plus that runs out moves no deadline. */
+const period = (member: Me | null): string =>
+  [...deadlines(member), member?.limits.knocksPerSpark].join();
 
 listen({
   predicate: (_action, state, before) =>
     selectMe(state) !== selectMe(before) &&
     selectMe(state)?.id === selectMe(before)?.id &&
-    !sameDeadlines(selectMe(state), selectMe(before)),
+    period(selectMe(state)) !== period(selectMe(before)),
   effect: (_action, { dispatch }) => {
     dispatch(api.util.invalidateTags(['Limits', 'Subscription']));
   },
