@@ -6,7 +6,7 @@ import { Me, TimeZone } from './profiles';
 export const CodeRequest = z.object({
   contact: z.string().max(320),
   /** ISO 3166 code for a number typed without its country code. */
-  country: z.string().length(2).optional(),
+  country: z.string().length(2).nullish(),
 });
 export type CodeRequest = z.infer<typeof CodeRequest>;
 
@@ -19,7 +19,7 @@ export const CodeCheck = CodeRequest.extend({
   birthDate: z
     .string()
     .refine(isBirthDate, 'is not a date in the form YYYY-MM-DD')
-    .optional(),
+    .nullish(),
 });
 export type CodeCheck = z.infer<typeof CodeCheck>;
 

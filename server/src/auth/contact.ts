@@ -15,7 +15,7 @@ export interface Contact {
 const Email = z.email({ pattern: z.regexes.html5Email }).regex(/@.+\..+/);
 
 /** A contact as people type or paste it, in its one stored form. */
-export function readContact(typed: string, country?: string): Contact {
+export function readContact(typed: string, country?: string | null): Contact {
   const text = typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')

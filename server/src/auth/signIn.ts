@@ -16,7 +16,7 @@ async function createMember(
   contact: string,
   { birthDate, timezone }: CodeCheck
 ): Promise<Member> {
-  if (birthDate === undefined) {
+  if (!birthDate) {
     throw new Refusal('BIRTH_DATE_REQUIRED', 'Enter your date of birth.');
   }
   const today = localDate(tx.now, timezone);

@@ -31,7 +31,8 @@ describe('sign-in', () => {
     const spaced = `${first.code.slice(0, 3)} ${first.code.slice(3)}`;
     const { me } = await first.verify({ code: spaced });
     const again = await askCode(server, 'name@example.com');
-    expect((await again.verify({ birthDate: undefined })).me.id).toBe(me.id);
+    const unset = { birthDate: null, country: null };
+    expect((await again.verify(unset)).me.id).toBe(me.id);
 
     const phone = await askCode(server, '\u202a+1 (415) 555‑0132\u202c');
     const byPhone = await phone.verify({
@@ -85,6 +86,7 @@ describe('sign-in', () => {
     const answers = [];
     for (const birthDate of [
       undefined,
+      null,
       '2012-02-29',
       '2001-02-30',
       '2031-01-01',
@@ -94,6 +96,7 @@ describe('sign-in', () => {
       answers.push(await codeOf(verify({ birthDate })));
     }
     expect(answers).toEqual([
+      'BIRTH_DATE_REQUIRED',
       'BIRTH_DATE_REQUIRED',
       'UNDER_18',
       'INVALID_INPUT',
