@@ -57,6 +57,8 @@ export function useMomentPlayer(playback: MomentPlayback): MomentPlayer {
   const reused = useRef<ReusedPlayer>(null);
   const player = useVideoPlayer(null, created => {
     created.loop = true;
+    // On iOS the default is `doNotMix`, with which a muted Lounge stops the member's music.
+    created.audioMixingMode = 'auto';
   });
 
   const [loaded, setLoaded] = useState<Loaded | null>(null);

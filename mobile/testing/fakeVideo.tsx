@@ -15,6 +15,7 @@ class FakePlayer {
   playing = false;
   muted = false;
   loop = false;
+  audioMixingMode = 'doNotMix';
   currentTime = 0;
   /** The opacity of its view. */
   opacity = 0;

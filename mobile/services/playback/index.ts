@@ -31,11 +31,17 @@ export function reuse(
   _view: () => VideoView | null
 ): ReusedPlayer {
   let swapAgain: (() => void) | undefined;
+  let paused = true;
 
   return {
     load(cue, onState) {
       let wanted = true;
       let unfollow: (() => void) | undefined;
+      const hear = (state: PlayState): void => {
+        // iOS loops by playing again at the clip's end, which undoes a pause made at that instant.
+        if (state === 'moving' && paused) player.pause();
+        else onState(state);
+      };
       const swap = (): void =>
         void player.replaceAsync(cue?.uri ?? null).then(
           () => {
@@ -45,7 +51,7 @@ export function reuse(
             if (!cue) return;
             if (cue.startSec > 0) player.currentTime = cue.startSec;
             // Until now, its status and events were those of the last clip.
-            unfollow ??= follow(player, onState);
+            unfollow ??= follow(player, hear);
           },
           () => wanted && cue && onState('failed')
         );
@@ -58,11 +64,15 @@ export function reuse(
     },
 
     async play(muted) {
+      paused = false;
       player.muted = muted;
       player.play();
       return true;
     },
 
-    pause: () => player.pause(),
+    pause() {
+      paused = true;
+      player.pause();
+    },
   };
 }

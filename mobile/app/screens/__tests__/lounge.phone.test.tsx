@@ -251,6 +251,23 @@ describe('the players', () => {
     expect(playing()[0].uri).toMatch(/clip2/);
   });
 
+  it('stay silent off screen when a loop restarts one just as its moment ends', async () => {
+    await openLounge(moments(4));
+    const [left, front] = players;
+    await skip(1);
+    act(() => left.play());
+    await pass(500);
+    expect(left.uri).toMatch(/clip3/);
+    expect(playing()).toEqual([front]);
+  });
+
+  it("leave other apps' sound alone while muted", async () => {
+    await openLounge(moments(2));
+    fireEvent.press(screen.getByLabelText('Mute'));
+    await settle();
+    expect(playing()).toMatchObject([{ muted: true, audioMixingMode: 'auto' }]);
+  });
+
   it('are silent in the background, where the moment waits', async () => {
     await openLounge(moments(2));
     await moveApp('background');
