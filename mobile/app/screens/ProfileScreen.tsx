@@ -1,8 +1,6 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../locales';
@@ -20,7 +18,7 @@ export function ProfileScreen({
   const { form, failure, unsaved, saved, busy, submit } = useProfileForm();
   const [leaving, setLeaving] = useState<NavigationAction>();
 
-  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  useLeaveGuard(unsaved, setLeaving);
 
   useEffect(() => {
     if (!saved) return;

@@ -1,5 +1,5 @@
 import { FREE, type Clip, type ClipKind } from '@lvm/core';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   useRef,
   useState,
@@ -12,6 +12,7 @@ import { RADIUS, SPACE, TOUCH } from '../../../constants/theme';
 import { useCapture } from '../../../hooks/useCapture';
 import { useClipUpload } from '../../../hooks/useClipUpload';
 import { useColors } from '../../../hooks/useColors';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { t } from '../../../locales';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
@@ -71,8 +72,8 @@ export function ClipRecorder({
     setQuestion({ discard });
   }
 
-  usePreventRemove(recording || take !== undefined, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
+  useLeaveGuard(recording || take !== undefined, action => {
+    const leave = (): void => navigation.dispatch(action);
     if (upload.isFinishing()) leave();
     else ask(leave);
   });

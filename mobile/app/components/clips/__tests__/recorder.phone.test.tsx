@@ -73,6 +73,14 @@ describe('the recorder', () => {
     expect(filesOnPhone()).toEqual([]);
   });
 
+  it('cannot be swiped away while it holds a recording', async () => {
+    const { navigation } = await recorded();
+    expect(navigation.getCurrentOptions().gestureEnabled).toBe(false);
+    await press('Retake');
+    await press('Discard');
+    expect(navigation.getCurrentOptions().gestureEnabled).toBe(true);
+  });
+
   it('gives Plus 20 s and marks the first 10', async () => {
     await renderScreen(RecorderScreen, {
       me: aMe({ limits: { clipMaxSec: 20 } }),
