@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Modal } from 'react-native';
 
@@ -11,7 +12,9 @@ export function Overlay({
   label,
   onClose,
   children,
-}: PropsWithChildren<OverlayProps>): ReactElement {
+}: PropsWithChildren<OverlayProps>): ReactElement | null {
+  // A room or a link can open over its screen: iOS would leave it on top, and Android would close it for good.
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useReport } from '../../hooks/useReport';
 import { t } from '../../locales';
+import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { ConfirmDialog } from '../components/ConfirmDialog';
 import { PersonRow } from '../components/PersonRow';
 import { ReportForm } from '../components/safety/ReportForm';
 import { SheetFrame } from '../components/Sheet';
@@ -60,10 +60,32 @@ function ReportSheet({
         const byHand = event.data.action.type === 'GO_BACK';
         if (!byHand || !report.hasNote || settled.current) return;
         event.preventDefault();
-        setAsking(true);
+        setAsking(asked => !asked);
       }),
     [navigation, report.hasNote]
   );
+
+  // A step of the sheet, not a dialog: iOS cannot dismiss a modal while another leaves it.
+  if (asking) {
+    return (
+      <SheetFrame
+        title={t('safety.report.discardTitle')}
+        closeLabel={t('safety.report.keep')}
+        onClose={() => setAsking(false)}
+        footer={
+          <Button
+            tone='red'
+            label={t('safety.report.discard')}
+            onPress={close}
+          />
+        }
+      >
+        <AppText color='quiet' role='alert' center style={styles.question}>
+          {t('safety.report.discardBody')}
+        </AppText>
+      </SheetFrame>
+    );
+  }
 
   return (
     <SheetFrame
@@ -88,16 +110,6 @@ function ReportSheet({
       }
     >
       <ReportForm control={report.control} />
-      <ConfirmDialog
-        visible={asking}
-        destructive
-        title={t('safety.report.discardTitle')}
-        body={t('safety.report.discardBody')}
-        confirmLabel={t('safety.report.discard')}
-        cancelLabel={t('safety.report.keep')}
-        onConfirm={close}
-        onCancel={() => setAsking(false)}
-      />
     </SheetFrame>
   );
 }
@@ -105,4 +117,5 @@ function ReportSheet({
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   send: { flexGrow: 1 },
+  question: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

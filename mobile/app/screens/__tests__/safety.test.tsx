@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { selectHiddenIds } from '../../../store/hidden';
 import { enqueue } from '../../../store/outbox';
 import { aMe, aPerson, renderScreen, settle } from '../../../testing';
@@ -69,13 +70,17 @@ describe('the report sheet', () => {
     expect(app.sent()[0]).not.toHaveProperty('still');
   });
 
-  it('asks before a typed note is thrown away', async () => {
+  it('asks before a typed note is thrown away, with no second modal', async () => {
     const app = await open();
     fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'He said');
     await press('Cancel');
     await press('Keep writing');
     expect(screen.getByDisplayValue('He said')).toBeOnTheScreen();
     await press('Cancel');
+    act(() => app.navigation.goBack());
+    expect(screen.getByDisplayValue('He said')).toBeOnTheScreen();
+    await press('Cancel');
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
     await press('Discard');
     expect([app.route(), app.sent()]).toEqual(['Below', []]);
   });
@@ -116,6 +121,15 @@ describe('Settings', () => {
       expect(app.navigated).toMatchObject([{ name: 'Recorder' }]);
     }
   );
+
+  it('puts a dialog away while another screen is on top', async () => {
+    const { navigation } = await renderScreen(SettingsScreen);
+    await press(/Delete account/);
+    act(() => navigation.navigate('Above'));
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+    act(() => navigation.goBack());
+    expect(screen.getByText('Delete your account?')).toBeOnTheScreen();
+  });
 
   it('moves a switch back, with a message, when its save fails', async () => {
     const routes = { 'PATCH /v1/me': { code: 'RATE_LIMITED', message: '' } };
