@@ -30,7 +30,8 @@ const FEATURES_OFF = [
   'OptimizationHints',
   'PaintHolding',
   'PreconnectToSearch',
-  // Hidden pages that cost a second of CPU for every window opened.
+  // Unseen processes that cost over a second of CPU for every window opened.
+  'SpareRendererForSitePerProcess',
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
 ];
