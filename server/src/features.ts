@@ -15,9 +15,10 @@ import { samplesFeature } from './samples/feature';
 import { sparksFeature } from './sparks/feature';
 import { teamsFeature } from './teams/feature';
 import type { Feature } from './platform/feature';
+import type { PlatformParts } from './platform/open';
 
 /** The parts that an operator or a test may replace. */
-export type Parts = ClipsParts & PlusParts & PushParts;
+export type Parts = PlatformParts & ClipsParts & PlusParts & PushParts;
 
 /** In the order in which they register and sweep. */
 export function createFeatures(parts: Parts): Feature[] {

@@ -27,7 +27,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const features = createFeatures(parts);
   const hooks = features.flatMap(feature => feature.hooks ?? []);
-  const platform = await openPlatform(config, hooks);
+  const platform = await openPlatform(config, hooks, parts);
   const app = await createHttp(platform);
   const metrics = createMetrics(app, platform);
   const sweeper = createSweeper(platform, features);

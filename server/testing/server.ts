@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { readConfig } from '../src/platform/config';
 import { startServer } from '../src/server';
 import { apiClient, signUp } from './client';
+import { emptyDatabase } from './emptyDatabase';
 import { createDatabase } from './postgres';
 
 /**
@@ -24,6 +25,8 @@ export async function startTestServer(options = {}) {
   });
   const { url, platform, close } = await startServer(config, {
     warmScreening: false,
+    databaseArchive:
+      config.DATABASE_URL === 'memory:' ? await emptyDatabase() : undefined,
     ...parts,
   });
   const anyone = apiClient(url);
