@@ -101,7 +101,10 @@ export function settingsError(problems: string[]): Error {
 }
 
 /** Names the setting and not its value, which may hold a password. */
-export function unusable(setting: string, cause: unknown): Error {
+export function unusable(
+  setting: keyof Config | `${keyof Config} and ${keyof Config}`,
+  cause: unknown
+): Error {
   const { message, code } = cause as NodeJS.ErrnoException;
   return new Error(`${setting} cannot be used: ${message || code}`, { cause });
 }
