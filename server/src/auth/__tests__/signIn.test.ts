@@ -31,7 +31,7 @@ describe('sign-in', () => {
     const spaced = `${first.code.slice(0, 3)} ${first.code.slice(3)}`;
     const { me } = await first.verify({ code: spaced });
     const again = await askCode(server, 'name@example.com');
-    const unset = { birthDate: null, country: null };
+    const unset = { birthDate: undefined, country: null };
     expect((await again.verify(unset)).me.id).toBe(me.id);
 
     const phone = await askCode(server, '\u202a+1 (415) 555‑0132\u202c');
